@@ -1,0 +1,46 @@
+<!doctype html>
+<html lang="en">
+  <head>
+    <meta charset="utf-8" />
+    <meta name="viewport" content="width=device-width, initial-scale=1, viewport-fit=cover" />
+    <title>Dito</title>
+    <link rel="icon" href="data:," />
+    <style>
+      html,
+      body,
+      #root {
+        height: 100%;
+      }
+      body {
+        overflow: hidden;
+        background: #1b1e19;
+      }
+      /* A phone's width, with the transform making it the containing block of sheets. */
+      body {
+        max-width: 430px;
+        margin: 0 auto;
+        transform: translateZ(0);
+      }
+      #root {
+        display: flex;
+      }
+      /* Inter is the closest to the phones' system fonts. Icons set their font inline. */
+      [dir]:not([style*='font-family']),
+      input,
+      textarea {
+        font-family: -apple-system, BlinkMacSystemFont, Inter, Roboto, sans-serif !important;
+      }
+      input,
+      textarea {
+        outline: none;
+        min-width: 0;
+      }
+      * {
+        scrollbar-width: none;
+      }
+    </style>
+  </head>
+  <body>
+    <div id="root"></div>
+  </body>
+</html>
