@@ -1,0 +1,6 @@
+export * from './colors';
+export * from './createStyles';
+export * from './ThemeProvider';
+export * from './themes';
+export * from './tokens';
+export * from './useIsLargeText';
