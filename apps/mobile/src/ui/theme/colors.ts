@@ -1,6 +1,8 @@
 export const lightColors = {
   canvas: '#F2F3EF',
   card: '#FFFFFF',
+  sheet: '#F2F3EF',
+  handle: '#C2C6BC',
   fill: '#E7E9E3',
   border: '#DEE0D9',
   pressed: 'rgba(18, 20, 16, 0.06)',
@@ -42,6 +44,8 @@ export type Colors = Record<ColorName, string>;
 export const darkColors: Colors = {
   canvas: '#0A0C09',
   card: '#191C18',
+  sheet: '#10130F',
+  handle: '#484C44',
   fill: '#242822',
   border: '#2A2E27',
   pressed: 'rgba(242, 244, 237, 0.07)',

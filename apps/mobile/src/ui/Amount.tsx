@@ -1,0 +1,85 @@
+import { StyleSheet, Text as NativeText, View } from 'react-native';
+
+import { formatSpokenMoney, getMoneyParts, useTranslation, type CurrencyCode } from '@/i18n';
+
+import { Text, type TextProps } from './Text';
+import { typography, useTheme, type ColorName, type TextVariant } from './theme';
+import { useFittedFont } from './useFittedFont';
+
+const HIDDEN_DIGITS = '••••';
+
+const dimmedColors: Partial<Record<ColorName, ColorName>> = {
+  textPrimary: 'textMuted',
+  onBrand: 'onBrandSecondary',
+};
+
+type AmountProps = Pick<TextProps, 'align' | 'weight' | 'testID'> & {
+  amountMinor: number;
+  currency: CurrencyCode;
+  /** `title2` and larger fill their parent's width, shrink to fit, and dim the symbol and cents. */
+  variant?: TextVariant;
+  /** Shows a positive amount in green with "+". */
+  signed?: boolean;
+  color?: ColorName;
+  /** For money that did not move: a failed or cancelled payment. */
+  struck?: boolean;
+  hidden?: boolean;
+};
+
+export function Amount({
+  amountMinor,
+  currency,
+  variant = 'headline',
+  signed = false,
+  struck = false,
+  hidden = false,
+  color = signed && amountMinor > 0 ? 'positive' : 'textPrimary',
+  ...textProps
+}: AmountProps) {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const parts = getMoneyParts(amountMinor, currency, { signed });
+  const prefix = (hidden ? '' : parts.sign) + parts.symbol;
+  const integer = hidden ? HIDDEN_DIGITS : parts.integer;
+  const fraction = hidden ? '' : parts.fraction;
+  const { fontStyle, onLayout } = useFittedFont(prefix + integer + fraction, variant);
+
+  const resolvedColor = struck ? 'textMuted' : color;
+  const sharedProps = {
+    ...textProps,
+    variant,
+    color: resolvedColor,
+    accessibilityLabel: hidden
+      ? t('amount.hidden')
+      : formatSpokenMoney(amountMinor, currency, { signed }),
+  } as const;
+
+  if (typography[variant].fontSize <= typography.headline.fontSize) {
+    return (
+      <Text {...sharedProps} style={[styles.figures, struck && styles.struck]}>
+        {prefix + integer + fraction}
+      </Text>
+    );
+  }
+
+  const dimmedStyle = { color: colors[dimmedColors[resolvedColor] ?? resolvedColor] };
+  return (
+    <View style={styles.container} onLayout={onLayout}>
+      <Text
+        {...sharedProps}
+        numberOfLines={1}
+        style={[styles.figures, fontStyle, struck && styles.struck]}
+      >
+        <NativeText style={dimmedStyle}>{prefix}</NativeText>
+        {integer}
+        <NativeText style={dimmedStyle}>{fraction}</NativeText>
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { alignSelf: 'stretch' },
+  figures: { fontVariant: ['tabular-nums'] },
+  struck: { textDecorationLine: 'line-through' },
+});
