@@ -24,11 +24,7 @@ export function Input({ style, ...props }: InputProps) {
 
 const styles = StyleSheet.create({
   input: {
-    minWidth: 0,
     padding: 0,
     fontSize: typography.body.fontSize,
-    // The surrounding box shows focus.
-    outlineStyle: 'solid',
-    outlineWidth: 0,
   },
 });
