@@ -1,0 +1,18 @@
+"""Periodic tasks. Intervals are in seconds, and every task is safe to run twice."""
+
+from typing import Any
+
+BEAT_SCHEDULE: dict[str, dict[str, Any]] = {
+    "purge-expired-credentials": {
+        "task": "dito.accounts.tasks.purge_expired_credentials",
+        "schedule": 3600,
+    },
+    "requeue-pending-pushes": {
+        "task": "dito.notifications.tasks.requeue_pending_pushes",
+        "schedule": 60,
+    },
+    "purge-unused-quotes": {
+        "task": "dito.fx.tasks.purge_unused_quotes",
+        "schedule": 600,
+    },
+}

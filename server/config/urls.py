@@ -1,0 +1,19 @@
+from django.contrib import admin
+from django.urls import include, path
+
+admin.site.site_header = admin.site.site_title = "Dito operations"
+admin.site.site_url = None
+
+urlpatterns = [
+    path("console/", admin.site.urls),
+    path("", include("dito.home.urls")),
+    path("", include("dito.payments.urls")),
+    path("", include("dito.accounts.urls")),
+    path("", include("dito.notifications.urls")),
+    path("", include("dito.fx.urls")),
+    path("", include("dito.contacts.urls")),
+    path("", include("dito.proposals.urls")),
+]
+
+handler404 = "dito.core.exception_handler.render_not_found"
+handler500 = "dito.core.exception_handler.render_server_error"
