@@ -1,0 +1,43 @@
+from typing import Any
+
+from dito.accounts.models import User
+from dito.core.currencies import Currency
+from dito.fx.selectors import get_total_value_minor
+from dito.ledger.models import Account
+from dito.ledger.selectors import get_balance_minor, get_wallet_balances
+from dito.payments.activity_selectors import list_transactions
+from dito.payments.models import RequestStatus
+from dito.payments.request_selectors import list_money_requests
+
+LATEST_TRANSACTION_COUNT = 5
+LATEST_REQUEST_COUNT = 3
+
+
+def get_balance_summary(*, user: User) -> dict[str, Any]:
+    """Return the wallet balances, and their total with savings in the display currency."""
+    balances = get_wallet_balances(user_id=user.id)
+    savings_minor = get_balance_minor(
+        user_id=user.id, currency=Currency.USD, account=Account.SAVINGS
+    )
+    holdings = balances | {Currency.USD: balances.get(Currency.USD, 0) + savings_minor}
+    total_minor = get_total_value_minor(amounts=holdings, currency=user.display_currency)
+    total = {"currency": user.display_currency, "amount_minor": total_minor}
+    return {
+        "balances": [
+            {"currency": currency, "amount_minor": amount_minor}
+            for currency, amount_minor in balances.items()
+        ],
+        "total": None if total_minor is None else total,
+    }
+
+
+def get_home(*, user: User) -> dict[str, Any]:
+    transactions = list_transactions(user=user).order_by("-created_at", "-id")
+    requests = list_money_requests(user=user, direction="incoming", status=RequestStatus.OPEN)
+    return {
+        **get_balance_summary(user=user),
+        "user": user,
+        "latest_transactions": transactions[:LATEST_TRANSACTION_COUNT],
+        "incoming_requests": requests.order_by("-created_at")[:LATEST_REQUEST_COUNT],
+        "incoming_request_count": requests.count(),
+    }
