@@ -1,0 +1,20 @@
+"""Sample data. History is made by the real services, with the clock set back."""
+
+from django.db import transaction
+
+from dev.factories import create_sample_rates
+from dev.seed.people import ESTABLISHED_EMAIL, create_people
+from dev.seed.wallet import seed_wallet_history
+from dito.accounts.models import User
+
+
+def seed_reference_data() -> None:
+    create_sample_rates()
+
+
+@transaction.atomic
+def seed_sample_users() -> None:
+    if User.objects.filter(email=ESTABLISHED_EMAIL).exists():
+        return
+    people = create_people()
+    seed_wallet_history(people)

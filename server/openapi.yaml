@@ -1,0 +1,2411 @@
+openapi: 3.0.3
+info:
+  title: Dito API
+  version: 1.0.0
+paths:
+  /actions/resolve:
+    post:
+      operationId: resolveAction
+      tags:
+      - actions
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ActionRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ActionResolution'
+          description: ''
+        default:
+          description: A refusal or failure
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /auth/code:
+    post:
+      operationId: sendCode
+      tags:
+      - auth
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/SendCodeRequest'
+        required: true
+      responses:
+        '202':
+          description: No response body
+        default:
+          description: A refusal or failure
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /auth/sign-out:
+    post:
+      operationId: signOut
+      tags:
+      - auth
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: A refusal or failure
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /auth/verify:
+    post:
+      operationId: verifyCode
+      tags:
+      - auth
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/VerifyCodeRequest'
+        required: true
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/SignIn'
+          description: ''
+        default:
+          description: A refusal or failure
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /balances:
+    get:
+      operationId: getBalances
+      tags:
+      - balances
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/BalanceSummary'
+          description: ''
+        default:
+          description: A refusal or failure
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /contacts:
+    get:
+      operationId: listContacts
+      parameters:
+      - in: query
+        name: cursor
+        schema:
+          type: string
+          default: ''
+          maxLength: 200
+      - in: query
+        name: search
+        schema:
+          type: string
+          default: ''
+          maxLength: 80
+      tags:
+      - contacts
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ContactPage'
+          description: ''
+        default:
+          description: A refusal or failure
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    post:
+      operationId: createContact
+      tags:
+      - contacts
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/CreateContactRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Contact'
+          description: ''
+        default:
+          description: A refusal or failure
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /contacts/{id}:
+    get:
+      operationId: getContact
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - contacts
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Contact'
+          description: ''
+        default:
+          description: A refusal or failure
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    patch:
+      operationId: updateContact
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - contacts
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedUpdateContactRequest'
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Contact'
+          description: ''
+        default:
+          description: A refusal or failure
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    delete:
+      operationId: removeContact
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - contacts
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: A refusal or failure
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /contacts/lookup:
+    post:
+      operationId: lookUpHandle
+      tags:
+      - contacts
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/HandleQueryRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/HandleOwner'
+          description: ''
+        default:
+          description: A refusal or failure
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /currencies:
+    get:
+      operationId: listCurrencies
+      tags:
+      - currencies
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/CurrencyRate'
+          description: ''
+        default:
+          description: A refusal or failure
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /home:
+    get:
+      operationId: getHome
+      tags:
+      - home
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Home'
+          description: ''
+        default:
+          description: A refusal or failure
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /limits:
+    get:
+      operationId: getLimits
+      tags:
+      - limits
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Limits'
+          description: ''
+        default:
+          description: A refusal or failure
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /me:
+    get:
+      operationId: getMe
+      tags:
+      - me
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/User'
+          description: ''
+        default:
+          description: A refusal or failure
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    patch:
+      operationId: updateMe
+      tags:
+      - me
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedUpdateMeRequest'
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/User'
+          description: ''
+        default:
+          description: A refusal or failure
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /notification-settings:
+    get:
+      operationId: getNotificationSettings
+      tags:
+      - notification-settings
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/NotificationSettings'
+          description: ''
+        default:
+          description: A refusal or failure
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    patch:
+      operationId: updateNotificationSettings
+      tags:
+      - notification-settings
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedNotificationSettingsRequest'
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/NotificationSettings'
+          description: ''
+        default:
+          description: A refusal or failure
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /notifications:
+    get:
+      operationId: listNotifications
+      parameters:
+      - in: query
+        name: cursor
+        schema:
+          type: string
+          default: ''
+          maxLength: 200
+      tags:
+      - notifications
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/NotificationPage'
+          description: ''
+        default:
+          description: A refusal or failure
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /proposals/{id}/cancel:
+    post:
+      operationId: cancelProposal
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - proposals
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Proposal'
+          description: ''
+        default:
+          description: A refusal or failure
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /push-tokens:
+    post:
+      operationId: registerPushToken
+      tags:
+      - push-tokens
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/RegisterPushTokenRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: A refusal or failure
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /quotes:
+    post:
+      operationId: createQuote
+      tags:
+      - quotes
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/CreateQuoteRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Quote'
+          description: ''
+        default:
+          description: A refusal or failure
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /requests:
+    get:
+      operationId: listRequests
+      parameters:
+      - in: query
+        name: cursor
+        schema:
+          type: string
+          default: ''
+          maxLength: 200
+      - in: query
+        name: direction
+        schema:
+          enum:
+          - incoming
+          - outgoing
+          type: string
+          x-spec-enum-id: e8366c42fa26542f
+          minLength: 1
+      - in: query
+        name: status
+        schema:
+          enum:
+          - open
+          - paid
+          - declined
+          - cancelled
+          type: string
+          x-spec-enum-id: f6b128abc1db5fbf
+          minLength: 1
+      tags:
+      - requests
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/MoneyRequestPage'
+          description: ''
+        default:
+          description: A refusal or failure
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    post:
+      operationId: createRequest
+      tags:
+      - requests
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/CreateMoneyRequestRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/MoneyRequest'
+          description: ''
+        default:
+          description: A refusal or failure
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /requests/{id}:
+    get:
+      operationId: getRequest
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - requests
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/MoneyRequest'
+          description: ''
+        default:
+          description: A refusal or failure
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /requests/{id}/cancel:
+    post:
+      operationId: cancelRequest
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - requests
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ActionRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/MoneyRequest'
+          description: ''
+        default:
+          description: A refusal or failure
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /requests/{id}/decline:
+    post:
+      operationId: declineRequest
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - requests
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ActionRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/MoneyRequest'
+          description: ''
+        default:
+          description: A refusal or failure
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /requests/{id}/pay:
+    post:
+      operationId: payRequest
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - requests
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PayMoneyRequestRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Transaction'
+          description: ''
+        default:
+          description: A refusal or failure
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /requests/{id}/preview:
+    post:
+      operationId: previewRequestPayment
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - requests
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PreviewRequestPaymentRequest'
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Preview'
+          description: ''
+        default:
+          description: A refusal or failure
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /requests/{id}/remind:
+    post:
+      operationId: remindRequest
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - requests
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ActionRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/MoneyRequest'
+          description: ''
+        default:
+          description: A refusal or failure
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /requests/preview:
+    post:
+      operationId: previewRequest
+      tags:
+      - requests
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PreviewMoneyRequestRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Preview'
+          description: ''
+        default:
+          description: A refusal or failure
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /sessions:
+    get:
+      operationId: listSessions
+      tags:
+      - sessions
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/DeviceSession'
+          description: ''
+        default:
+          description: A refusal or failure
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /sessions/{id}:
+    delete:
+      operationId: revokeSession
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - sessions
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: A refusal or failure
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /transactions:
+    get:
+      operationId: listTransactions
+      parameters:
+      - in: query
+        name: currency
+        schema:
+          enum:
+          - USD
+          - EUR
+          - GBP
+          - BRL
+          - MXN
+          - CAD
+          - AUD
+          - CHF
+          - JPY
+          type: string
+          x-spec-enum-id: d8cc9be6f6d9d182
+          minLength: 1
+      - in: query
+        name: cursor
+        schema:
+          type: string
+          default: ''
+          maxLength: 200
+      - in: query
+        name: status
+        schema:
+          enum:
+          - pending
+          - completed
+          - failed
+          - cancelled
+          type: string
+          x-spec-enum-id: aa4abb6f2204bbbc
+          minLength: 1
+      - in: query
+        name: type
+        schema:
+          enum:
+          - deposit
+          - send
+          - receive
+          - exchange
+          - pix
+          - savings_in
+          - savings_out
+          - interest
+          - withdrawal
+          - refund
+          type: string
+          x-spec-enum-id: be3ae181e24ee301
+          minLength: 1
+      tags:
+      - transactions
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/TransactionPage'
+          description: ''
+        default:
+          description: A refusal or failure
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    post:
+      operationId: createTransaction
+      tags:
+      - transactions
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/CreateTransactionRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Transaction'
+          description: ''
+        default:
+          description: A refusal or failure
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /transactions/{id}:
+    get:
+      operationId: getTransaction
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - transactions
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Transaction'
+          description: ''
+        default:
+          description: A refusal or failure
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /transactions/preview:
+    post:
+      operationId: previewTransaction
+      tags:
+      - transactions
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PreviewTransactionRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Preview'
+          description: ''
+        default:
+          description: A refusal or failure
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+components:
+  schemas:
+    ActionRequest:
+      type: object
+      description: |-
+        Declares fields in snake_case and exposes them in camelCase.
+
+        `validated_data` keeps snake_case keys. DRF derives `validate_<field>` hooks from the exposed
+        name, so validate a single field with `validators` instead.
+      properties:
+        idempotencyKey:
+          type: string
+          format: uuid
+      required:
+      - idempotencyKey
+    ActionResolution:
+      type: object
+      description: |-
+        Declares fields in snake_case and exposes them in camelCase.
+
+        `validated_data` keeps snake_case keys. DRF derives `validate_<field>` hooks from the exposed
+        name, so validate a single field with `validators` instead.
+      properties:
+        status:
+          enum:
+          - applied
+          - cancelled
+          type: string
+          x-spec-enum-id: 38d67f42e61de722
+        transaction:
+          allOf:
+          - $ref: '#/components/schemas/Transaction'
+          nullable: true
+      required:
+      - status
+      - transaction
+    BalanceSummary:
+      type: object
+      description: |-
+        Declares fields in snake_case and exposes them in camelCase.
+
+        `validated_data` keeps snake_case keys. DRF derives `validate_<field>` hooks from the exposed
+        name, so validate a single field with `validators` instead.
+      properties:
+        balances:
+          type: array
+          items:
+            $ref: '#/components/schemas/Money'
+        total:
+          allOf:
+          - $ref: '#/components/schemas/Money'
+          nullable: true
+      required:
+      - balances
+      - total
+    Contact:
+      type: object
+      description: |-
+        Declares fields in snake_case and exposes them in camelCase.
+
+        `validated_data` keeps snake_case keys. DRF derives `validate_<field>` hooks from the exposed
+        name, so validate a single field with `validators` instead.
+      properties:
+        id:
+          type: string
+          format: uuid
+        name:
+          type: string
+        email:
+          type: string
+        userId:
+          type: string
+          format: uuid
+          nullable: true
+        handle:
+          type: string
+          nullable: true
+        verifiedName:
+          type: string
+          nullable: true
+        isPayable:
+          type: boolean
+      required:
+      - email
+      - handle
+      - id
+      - isPayable
+      - name
+      - userId
+      - verifiedName
+    ContactPage:
+      type: object
+      description: |-
+        Declares fields in snake_case and exposes them in camelCase.
+
+        `validated_data` keeps snake_case keys. DRF derives `validate_<field>` hooks from the exposed
+        name, so validate a single field with `validators` instead.
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Contact'
+        next:
+          type: string
+          nullable: true
+      required:
+      - next
+      - results
+    CreateContactRequest:
+      type: object
+      description: |-
+        Declares fields in snake_case and exposes them in camelCase.
+
+        `validated_data` keeps snake_case keys. DRF derives `validate_<field>` hooks from the exposed
+        name, so validate a single field with `validators` instead.
+      properties:
+        idempotencyKey:
+          type: string
+          format: uuid
+        name:
+          type: string
+          default: ''
+          maxLength: 80
+        identifier:
+          type: string
+          default: ''
+          description: A handle or an email address.
+          maxLength: 254
+      required:
+      - idempotencyKey
+    CreateMoneyRequestRequest:
+      type: object
+      description: |-
+        Declares fields in snake_case and exposes them in camelCase.
+
+        `validated_data` keeps snake_case keys. DRF derives `validate_<field>` hooks from the exposed
+        name, so validate a single field with `validators` instead.
+      properties:
+        idempotencyKey:
+          type: string
+          format: uuid
+        contactId:
+          type: string
+          format: uuid
+        amountMinor:
+          type: integer
+          maximum: 1000000000000
+          minimum: 1
+          format: int64
+        currency:
+          enum:
+          - USD
+          - EUR
+          - GBP
+          - BRL
+          - MXN
+          - CAD
+          - AUD
+          - CHF
+          - JPY
+          type: string
+          x-spec-enum-id: d8cc9be6f6d9d182
+        note:
+          type: string
+          default: ''
+          maxLength: 140
+        proposalId:
+          type: string
+          format: uuid
+          nullable: true
+      required:
+      - amountMinor
+      - contactId
+      - currency
+      - idempotencyKey
+    CreateQuoteRequest:
+      type: object
+      description: |-
+        Declares fields in snake_case and exposes them in camelCase.
+
+        `validated_data` keeps snake_case keys. DRF derives `validate_<field>` hooks from the exposed
+        name, so validate a single field with `validators` instead.
+      properties:
+        fromCurrency:
+          enum:
+          - USD
+          - EUR
+          - GBP
+          - BRL
+          - MXN
+          - CAD
+          - AUD
+          - CHF
+          - JPY
+          type: string
+          x-spec-enum-id: d8cc9be6f6d9d182
+        toCurrency:
+          enum:
+          - USD
+          - EUR
+          - GBP
+          - BRL
+          - MXN
+          - CAD
+          - AUD
+          - CHF
+          - JPY
+          type: string
+          x-spec-enum-id: d8cc9be6f6d9d182
+        amountMinor:
+          type: integer
+          maximum: 1000000000000
+          minimum: 1
+          format: int64
+        fixedSide:
+          enum:
+          - from
+          - to
+          - total
+          type: string
+          x-spec-enum-id: 466d87f772f098ab
+          default: from
+      required:
+      - amountMinor
+      - fromCurrency
+      - toCurrency
+    CreateTransactionRequest:
+      type: object
+      description: A send, whose amount and currency are what the recipient gets,
+        or an exchange.
+      properties:
+        idempotencyKey:
+          type: string
+          format: uuid
+        type:
+          enum:
+          - send
+          - exchange
+          type: string
+          x-spec-enum-id: 6f1f255f64c7dda0
+        contactId:
+          type: string
+          format: uuid
+        amountMinor:
+          type: integer
+          maximum: 1000000000000
+          minimum: 1
+          format: int64
+        currency:
+          enum:
+          - USD
+          - EUR
+          - GBP
+          - BRL
+          - MXN
+          - CAD
+          - AUD
+          - CHF
+          - JPY
+          type: string
+          x-spec-enum-id: d8cc9be6f6d9d182
+        quoteId:
+          type: string
+          format: uuid
+          nullable: true
+        note:
+          type: string
+          default: ''
+          maxLength: 140
+        proposalId:
+          type: string
+          format: uuid
+          nullable: true
+      required:
+      - idempotencyKey
+      - type
+    CurrencyRate:
+      type: object
+      description: |-
+        Declares fields in snake_case and exposes them in camelCase.
+
+        `validated_data` keeps snake_case keys. DRF derives `validate_<field>` hooks from the exposed
+        name, so validate a single field with `validators` instead.
+      properties:
+        currency:
+          enum:
+          - USD
+          - EUR
+          - GBP
+          - BRL
+          - MXN
+          - CAD
+          - AUD
+          - CHF
+          - JPY
+          type: string
+          x-spec-enum-id: d8cc9be6f6d9d182
+        unitsPerUsd:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,10}(?:\.\d{0,10})?$
+        feeBps:
+          type: integer
+      required:
+      - currency
+      - feeBps
+      - unitsPerUsd
+    DeviceSession:
+      type: object
+      description: |-
+        Declares fields in snake_case and exposes them in camelCase.
+
+        `validated_data` keeps snake_case keys. DRF derives `validate_<field>` hooks from the exposed
+        name, so validate a single field with `validators` instead.
+      properties:
+        id:
+          type: string
+          format: uuid
+        deviceName:
+          type: string
+        createdAt:
+          type: string
+          format: date-time
+        lastUsedAt:
+          type: string
+          format: date-time
+        isCurrent:
+          type: boolean
+          readOnly: true
+      required:
+      - createdAt
+      - deviceName
+      - id
+      - isCurrent
+      - lastUsedAt
+    Error:
+      type: object
+      properties:
+        code:
+          type: string
+        message:
+          type: string
+        fields:
+          type: object
+          additionalProperties:
+            type: array
+            items:
+              type: string
+      required:
+      - code
+      - message
+    HandleOwner:
+      type: object
+      description: |-
+        Declares fields in snake_case and exposes them in camelCase.
+
+        `validated_data` keeps snake_case keys. DRF derives `validate_<field>` hooks from the exposed
+        name, so validate a single field with `validators` instead.
+      properties:
+        handle:
+          type: string
+        verifiedName:
+          type: string
+        contactId:
+          type: string
+          format: uuid
+          nullable: true
+      required:
+      - contactId
+      - handle
+      - verifiedName
+    HandleQueryRequest:
+      type: object
+      description: |-
+        Declares fields in snake_case and exposes them in camelCase.
+
+        `validated_data` keeps snake_case keys. DRF derives `validate_<field>` hooks from the exposed
+        name, so validate a single field with `validators` instead.
+      properties:
+        handle:
+          type: string
+          minLength: 1
+      required:
+      - handle
+    Home:
+      type: object
+      description: |-
+        Declares fields in snake_case and exposes them in camelCase.
+
+        `validated_data` keeps snake_case keys. DRF derives `validate_<field>` hooks from the exposed
+        name, so validate a single field with `validators` instead.
+      properties:
+        balances:
+          type: array
+          items:
+            $ref: '#/components/schemas/Money'
+        total:
+          allOf:
+          - $ref: '#/components/schemas/Money'
+          nullable: true
+        user:
+          $ref: '#/components/schemas/User'
+        latestTransactions:
+          type: array
+          items:
+            $ref: '#/components/schemas/Transaction'
+        incomingRequests:
+          type: array
+          items:
+            $ref: '#/components/schemas/MoneyRequest'
+        incomingRequestCount:
+          type: integer
+      required:
+      - balances
+      - incomingRequestCount
+      - incomingRequests
+      - latestTransactions
+      - total
+      - user
+    Limits:
+      type: object
+      description: |-
+        Declares fields in snake_case and exposes them in camelCase.
+
+        `validated_data` keeps snake_case keys. DRF derives `validate_<field>` hooks from the exposed
+        name, so validate a single field with `validators` instead.
+      properties:
+        transactionLimitUsdMinor:
+          type: integer
+        dailyLimitUsdMinor:
+          type: integer
+        remainingUsdMinor:
+          type: integer
+        resetsAt:
+          type: string
+          format: date-time
+      required:
+      - dailyLimitUsdMinor
+      - remainingUsdMinor
+      - resetsAt
+      - transactionLimitUsdMinor
+    Money:
+      type: object
+      description: |-
+        Declares fields in snake_case and exposes them in camelCase.
+
+        `validated_data` keeps snake_case keys. DRF derives `validate_<field>` hooks from the exposed
+        name, so validate a single field with `validators` instead.
+      properties:
+        currency:
+          enum:
+          - USD
+          - EUR
+          - GBP
+          - BRL
+          - MXN
+          - CAD
+          - AUD
+          - CHF
+          - JPY
+          type: string
+          x-spec-enum-id: d8cc9be6f6d9d182
+        amountMinor:
+          type: integer
+      required:
+      - amountMinor
+      - currency
+    MoneyRequest:
+      type: object
+      description: A request as the user in `context["user"]` sees it.
+      properties:
+        id:
+          type: string
+          format: uuid
+        direction:
+          enum:
+          - incoming
+          - outgoing
+          type: string
+          x-spec-enum-id: e8366c42fa26542f
+          readOnly: true
+        counterparty:
+          allOf:
+          - $ref: '#/components/schemas/Person'
+          readOnly: true
+        amountMinor:
+          type: integer
+        currency:
+          enum:
+          - USD
+          - EUR
+          - GBP
+          - BRL
+          - MXN
+          - CAD
+          - AUD
+          - CHF
+          - JPY
+          type: string
+          x-spec-enum-id: d8cc9be6f6d9d182
+        note:
+          type: string
+        status:
+          enum:
+          - open
+          - paid
+          - declined
+          - cancelled
+          type: string
+          x-spec-enum-id: f6b128abc1db5fbf
+        canRemind:
+          type: boolean
+        referenceType:
+          enum:
+          - request
+          - tab
+          - recurring
+          - transaction
+          - ''
+          type: string
+          x-spec-enum-id: 84eaf190b7fee793
+        referenceId:
+          type: string
+          format: uuid
+          nullable: true
+        createdAt:
+          type: string
+          format: date-time
+      required:
+      - amountMinor
+      - canRemind
+      - counterparty
+      - createdAt
+      - currency
+      - direction
+      - id
+      - note
+      - referenceId
+      - referenceType
+      - status
+    MoneyRequestPage:
+      type: object
+      description: |-
+        Declares fields in snake_case and exposes them in camelCase.
+
+        `validated_data` keeps snake_case keys. DRF derives `validate_<field>` hooks from the exposed
+        name, so validate a single field with `validators` instead.
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/MoneyRequest'
+        next:
+          type: string
+          nullable: true
+      required:
+      - next
+      - results
+    Notification:
+      type: object
+      description: |-
+        Declares fields in snake_case and exposes them in camelCase.
+
+        `validated_data` keeps snake_case keys. DRF derives `validate_<field>` hooks from the exposed
+        name, so validate a single field with `validators` instead.
+      properties:
+        id:
+          type: string
+          format: uuid
+        category:
+          enum:
+          - payments
+          - requests
+          - tabs
+          - recurring
+          - savings
+          - contacts
+          - account
+          type: string
+          x-spec-enum-id: 7590a0a77b27aa63
+        title:
+          type: string
+        body:
+          type: string
+        link:
+          type: string
+        createdAt:
+          type: string
+          format: date-time
+      required:
+      - body
+      - category
+      - createdAt
+      - id
+      - link
+      - title
+    NotificationPage:
+      type: object
+      description: |-
+        Declares fields in snake_case and exposes them in camelCase.
+
+        `validated_data` keeps snake_case keys. DRF derives `validate_<field>` hooks from the exposed
+        name, so validate a single field with `validators` instead.
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Notification'
+        next:
+          type: string
+          nullable: true
+      required:
+      - next
+      - results
+    NotificationSettings:
+      type: object
+      description: Whether each category is enabled. Account notifications cannot
+        be muted.
+      properties:
+        payments:
+          type: boolean
+        requests:
+          type: boolean
+        tabs:
+          type: boolean
+        recurring:
+          type: boolean
+        savings:
+          type: boolean
+        contacts:
+          type: boolean
+      required:
+      - contacts
+      - payments
+      - recurring
+      - requests
+      - savings
+      - tabs
+    PatchedNotificationSettingsRequest:
+      type: object
+      description: Whether each category is enabled. Account notifications cannot
+        be muted.
+      properties:
+        payments:
+          type: boolean
+        requests:
+          type: boolean
+        tabs:
+          type: boolean
+        recurring:
+          type: boolean
+        savings:
+          type: boolean
+        contacts:
+          type: boolean
+    PatchedUpdateContactRequest:
+      type: object
+      description: |-
+        Declares fields in snake_case and exposes them in camelCase.
+
+        `validated_data` keeps snake_case keys. DRF derives `validate_<field>` hooks from the exposed
+        name, so validate a single field with `validators` instead.
+      properties:
+        name:
+          type: string
+          default: ''
+          maxLength: 80
+        identifier:
+          type: string
+          default: ''
+          description: A handle or an email address.
+          maxLength: 254
+    PatchedUpdateMeRequest:
+      type: object
+      description: |-
+        Declares fields in snake_case and exposes them in camelCase.
+
+        `validated_data` keeps snake_case keys. DRF derives `validate_<field>` hooks from the exposed
+        name, so validate a single field with `validators` instead.
+      properties:
+        name:
+          type: string
+          minLength: 1
+          maxLength: 80
+        handle:
+          type: string
+          minLength: 1
+        displayCurrency:
+          enum:
+          - USD
+          - EUR
+          - GBP
+          - BRL
+          - MXN
+          - CAD
+          - AUD
+          - CHF
+          - JPY
+          type: string
+          x-spec-enum-id: d8cc9be6f6d9d182
+        timeZone:
+          type: string
+          minLength: 1
+        locale:
+          type: string
+          minLength: 1
+          maxLength: 35
+    PayMoneyRequestRequest:
+      type: object
+      description: |-
+        Declares fields in snake_case and exposes them in camelCase.
+
+        `validated_data` keeps snake_case keys. DRF derives `validate_<field>` hooks from the exposed
+        name, so validate a single field with `validators` instead.
+      properties:
+        idempotencyKey:
+          type: string
+          format: uuid
+        quoteId:
+          type: string
+          format: uuid
+          nullable: true
+      required:
+      - idempotencyKey
+    Person:
+      type: object
+      description: |-
+        Declares fields in snake_case and exposes them in camelCase.
+
+        `validated_data` keeps snake_case keys. DRF derives `validate_<field>` hooks from the exposed
+        name, so validate a single field with `validators` instead.
+      properties:
+        name:
+          type: string
+        verifiedName:
+          type: string
+        handle:
+          type: string
+      required:
+      - handle
+      - name
+      - verifiedName
+    Preview:
+      type: object
+      description: The figures of Review. The fee, total and balance are in `sourceCurrency`.
+      properties:
+        amountMinor:
+          type: integer
+        currency:
+          enum:
+          - USD
+          - EUR
+          - GBP
+          - BRL
+          - MXN
+          - CAD
+          - AUD
+          - CHF
+          - JPY
+          type: string
+          x-spec-enum-id: d8cc9be6f6d9d182
+        recipient:
+          allOf:
+          - $ref: '#/components/schemas/Person'
+          nullable: true
+        sourceCurrency:
+          enum:
+          - USD
+          - EUR
+          - GBP
+          - BRL
+          - MXN
+          - CAD
+          - AUD
+          - CHF
+          - JPY
+          type: string
+          x-spec-enum-id: d8cc9be6f6d9d182
+        feeMinor:
+          type: integer
+        totalMinor:
+          type: integer
+        rate:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,10}(?:\.\d{0,10})?$
+          nullable: true
+        quote:
+          allOf:
+          - $ref: '#/components/schemas/PreviewQuote'
+          nullable: true
+        balanceAfterMinor:
+          type: integer
+          nullable: true
+        refusalCode:
+          type: string
+          nullable: true
+        refusalMessage:
+          type: string
+          nullable: true
+      required:
+      - amountMinor
+      - balanceAfterMinor
+      - currency
+      - feeMinor
+      - quote
+      - rate
+      - recipient
+      - refusalCode
+      - refusalMessage
+      - sourceCurrency
+      - totalMinor
+    PreviewMoneyRequestRequest:
+      type: object
+      description: |-
+        Declares fields in snake_case and exposes them in camelCase.
+
+        `validated_data` keeps snake_case keys. DRF derives `validate_<field>` hooks from the exposed
+        name, so validate a single field with `validators` instead.
+      properties:
+        contactId:
+          type: string
+          format: uuid
+        amountMinor:
+          type: integer
+          maximum: 1000000000000
+          minimum: 1
+          format: int64
+        currency:
+          enum:
+          - USD
+          - EUR
+          - GBP
+          - BRL
+          - MXN
+          - CAD
+          - AUD
+          - CHF
+          - JPY
+          type: string
+          x-spec-enum-id: d8cc9be6f6d9d182
+      required:
+      - amountMinor
+      - contactId
+      - currency
+    PreviewQuote:
+      type: object
+      description: |-
+        Declares fields in snake_case and exposes them in camelCase.
+
+        `validated_data` keeps snake_case keys. DRF derives `validate_<field>` hooks from the exposed
+        name, so validate a single field with `validators` instead.
+      properties:
+        id:
+          type: string
+          format: uuid
+        expiresInSeconds:
+          type: integer
+      required:
+      - expiresInSeconds
+      - id
+    PreviewRequestPaymentRequest:
+      type: object
+      description: |-
+        Declares fields in snake_case and exposes them in camelCase.
+
+        `validated_data` keeps snake_case keys. DRF derives `validate_<field>` hooks from the exposed
+        name, so validate a single field with `validators` instead.
+      properties:
+        sourceCurrency:
+          enum:
+          - USD
+          - EUR
+          - GBP
+          - BRL
+          - MXN
+          - CAD
+          - AUD
+          - CHF
+          - JPY
+          type: string
+          x-spec-enum-id: d8cc9be6f6d9d182
+    PreviewTransactionRequest:
+      type: object
+      description: A send, whose amount and currency are what the recipient gets,
+        or an exchange.
+      properties:
+        type:
+          enum:
+          - send
+          - exchange
+          type: string
+          x-spec-enum-id: 6f1f255f64c7dda0
+        contactId:
+          type: string
+          format: uuid
+        amountMinor:
+          type: integer
+          maximum: 1000000000000
+          minimum: 1
+          format: int64
+        currency:
+          enum:
+          - USD
+          - EUR
+          - GBP
+          - BRL
+          - MXN
+          - CAD
+          - AUD
+          - CHF
+          - JPY
+          type: string
+          x-spec-enum-id: d8cc9be6f6d9d182
+        quoteId:
+          type: string
+          format: uuid
+          nullable: true
+        note:
+          type: string
+          default: ''
+          maxLength: 140
+        proposalId:
+          type: string
+          format: uuid
+          nullable: true
+        sourceCurrency:
+          enum:
+          - USD
+          - EUR
+          - GBP
+          - BRL
+          - MXN
+          - CAD
+          - AUD
+          - CHF
+          - JPY
+          - null
+          type: string
+          x-spec-enum-id: d8cc9be6f6d9d182
+          nullable: true
+          description: Without `quoteId`, gets a send a new quote.
+      required:
+      - type
+    Proposal:
+      type: object
+      description: |-
+        Declares fields in snake_case and exposes them in camelCase.
+
+        `validated_data` keeps snake_case keys. DRF derives `validate_<field>` hooks from the exposed
+        name, so validate a single field with `validators` instead.
+      properties:
+        id:
+          type: string
+          format: uuid
+        action:
+          enum:
+          - send
+          - request
+          - split
+          - settle
+          - exchange
+          - recurring
+          - pix
+          - savings_in
+          - savings_out
+          type: string
+          x-spec-enum-id: 95cdf29f5759526d
+        amountMinor:
+          type: integer
+        currency:
+          enum:
+          - USD
+          - EUR
+          - GBP
+          - BRL
+          - MXN
+          - CAD
+          - AUD
+          - CHF
+          - JPY
+          type: string
+          x-spec-enum-id: d8cc9be6f6d9d182
+        recipients:
+          type: array
+          items:
+            $ref: '#/components/schemas/ProposalRecipient'
+        sourceCurrency:
+          enum:
+          - USD
+          - EUR
+          - GBP
+          - BRL
+          - MXN
+          - CAD
+          - AUD
+          - CHF
+          - JPY
+          type: string
+          x-spec-enum-id: d8cc9be6f6d9d182
+        feeMinor:
+          type: integer
+        rate:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,10}(?:\.\d{0,10})?$
+          nullable: true
+        totalMinor:
+          type: integer
+        state:
+          enum:
+          - proposed
+          - confirmed
+          - cancelled
+          - expired
+          type: string
+          x-spec-enum-id: 3aef48d9646793f6
+        expiresAt:
+          type: string
+          format: date-time
+      required:
+      - action
+      - amountMinor
+      - currency
+      - expiresAt
+      - feeMinor
+      - id
+      - rate
+      - recipients
+      - sourceCurrency
+      - state
+      - totalMinor
+    ProposalRecipient:
+      type: object
+      description: |-
+        Declares fields in snake_case and exposes them in camelCase.
+
+        `validated_data` keeps snake_case keys. DRF derives `validate_<field>` hooks from the exposed
+        name, so validate a single field with `validators` instead.
+      properties:
+        contactId:
+          type: string
+          format: uuid
+          nullable: true
+        name:
+          type: string
+      required:
+      - contactId
+      - name
+    Quote:
+      type: object
+      description: |-
+        Declares fields in snake_case and exposes them in camelCase.
+
+        `validated_data` keeps snake_case keys. DRF derives `validate_<field>` hooks from the exposed
+        name, so validate a single field with `validators` instead.
+      properties:
+        id:
+          type: string
+          format: uuid
+        fromCurrency:
+          enum:
+          - USD
+          - EUR
+          - GBP
+          - BRL
+          - MXN
+          - CAD
+          - AUD
+          - CHF
+          - JPY
+          type: string
+          x-spec-enum-id: d8cc9be6f6d9d182
+        toCurrency:
+          enum:
+          - USD
+          - EUR
+          - GBP
+          - BRL
+          - MXN
+          - CAD
+          - AUD
+          - CHF
+          - JPY
+          type: string
+          x-spec-enum-id: d8cc9be6f6d9d182
+        fromAmountMinor:
+          type: integer
+        toAmountMinor:
+          type: integer
+        feeMinor:
+          type: integer
+        totalMinor:
+          type: integer
+        rate:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,10}(?:\.\d{0,10})?$
+        expiresAt:
+          type: string
+          format: date-time
+        expiresInSeconds:
+          type: integer
+      required:
+      - expiresAt
+      - expiresInSeconds
+      - feeMinor
+      - fromAmountMinor
+      - fromCurrency
+      - id
+      - rate
+      - toAmountMinor
+      - toCurrency
+      - totalMinor
+    RegisterPushTokenRequest:
+      type: object
+      description: |-
+        Declares fields in snake_case and exposes them in camelCase.
+
+        `validated_data` keeps snake_case keys. DRF derives `validate_<field>` hooks from the exposed
+        name, so validate a single field with `validators` instead.
+      properties:
+        platform:
+          enum:
+          - ios
+          - android
+          type: string
+          x-spec-enum-id: f16174730ad20249
+        token:
+          type: string
+          minLength: 1
+          maxLength: 512
+      required:
+      - platform
+      - token
+    SendCodeRequest:
+      type: object
+      description: |-
+        Declares fields in snake_case and exposes them in camelCase.
+
+        `validated_data` keeps snake_case keys. DRF derives `validate_<field>` hooks from the exposed
+        name, so validate a single field with `validators` instead.
+      properties:
+        email:
+          type: string
+          format: email
+          minLength: 1
+          maxLength: 254
+      required:
+      - email
+    SignIn:
+      type: object
+      description: |-
+        Declares fields in snake_case and exposes them in camelCase.
+
+        `validated_data` keeps snake_case keys. DRF derives `validate_<field>` hooks from the exposed
+        name, so validate a single field with `validators` instead.
+      properties:
+        token:
+          type: string
+        user:
+          $ref: '#/components/schemas/User'
+      required:
+      - token
+      - user
+    Transaction:
+      type: object
+      description: |-
+        Declares fields in snake_case and exposes them in camelCase.
+
+        `validated_data` keeps snake_case keys. DRF derives `validate_<field>` hooks from the exposed
+        name, so validate a single field with `validators` instead.
+      properties:
+        id:
+          type: string
+          format: uuid
+        type:
+          enum:
+          - deposit
+          - send
+          - receive
+          - exchange
+          - pix
+          - savings_in
+          - savings_out
+          - interest
+          - withdrawal
+          - refund
+          type: string
+          x-spec-enum-id: be3ae181e24ee301
+        status:
+          enum:
+          - pending
+          - completed
+          - failed
+          - cancelled
+          type: string
+          x-spec-enum-id: aa4abb6f2204bbbc
+        title:
+          type: string
+        amountMinor:
+          type: integer
+        currency:
+          enum:
+          - USD
+          - EUR
+          - GBP
+          - BRL
+          - MXN
+          - CAD
+          - AUD
+          - CHF
+          - JPY
+          type: string
+          x-spec-enum-id: d8cc9be6f6d9d182
+        feeMinor:
+          type: integer
+        totalMinor:
+          type: integer
+        counterAmountMinor:
+          type: integer
+          nullable: true
+        counterCurrency:
+          enum:
+          - USD
+          - EUR
+          - GBP
+          - BRL
+          - MXN
+          - CAD
+          - AUD
+          - CHF
+          - JPY
+          - null
+          type: string
+          x-spec-enum-id: d8cc9be6f6d9d182
+          nullable: true
+        rate:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,10}(?:\.\d{0,10})?$
+          nullable: true
+        counterpartyId:
+          type: string
+          format: uuid
+          nullable: true
+        note:
+          type: string
+        failureReason:
+          type: string
+        referenceType:
+          enum:
+          - request
+          - tab
+          - recurring
+          - transaction
+          - ''
+          type: string
+          x-spec-enum-id: 84eaf190b7fee793
+        referenceId:
+          type: string
+          format: uuid
+          nullable: true
+        idempotencyKey:
+          type: string
+          format: uuid
+          nullable: true
+        createdAt:
+          type: string
+          format: date-time
+      required:
+      - amountMinor
+      - counterAmountMinor
+      - counterCurrency
+      - counterpartyId
+      - createdAt
+      - currency
+      - failureReason
+      - feeMinor
+      - id
+      - idempotencyKey
+      - note
+      - rate
+      - referenceId
+      - referenceType
+      - status
+      - title
+      - totalMinor
+      - type
+    TransactionPage:
+      type: object
+      description: |-
+        Declares fields in snake_case and exposes them in camelCase.
+
+        `validated_data` keeps snake_case keys. DRF derives `validate_<field>` hooks from the exposed
+        name, so validate a single field with `validators` instead.
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Transaction'
+        next:
+          type: string
+          nullable: true
+      required:
+      - next
+      - results
+    User:
+      type: object
+      description: |-
+        Declares fields in snake_case and exposes them in camelCase.
+
+        `validated_data` keeps snake_case keys. DRF derives `validate_<field>` hooks from the exposed
+        name, so validate a single field with `validators` instead.
+      properties:
+        id:
+          type: string
+          format: uuid
+        email:
+          type: string
+          format: email
+        handle:
+          type: string
+        name:
+          type: string
+        legalName:
+          type: string
+        kycStatus:
+          enum:
+          - none
+          - pending
+          - verified
+          - rejected
+          type: string
+          x-spec-enum-id: cd0f8ec1262e0032
+        country:
+          type: string
+        displayCurrency:
+          enum:
+          - USD
+          - EUR
+          - GBP
+          - BRL
+          - MXN
+          - CAD
+          - AUD
+          - CHF
+          - JPY
+          type: string
+          x-spec-enum-id: d8cc9be6f6d9d182
+        timeZone:
+          type: string
+        locale:
+          type: string
+        pixReady:
+          type: boolean
+        createdAt:
+          type: string
+          format: date-time
+      required:
+      - country
+      - createdAt
+      - displayCurrency
+      - email
+      - handle
+      - id
+      - kycStatus
+      - legalName
+      - locale
+      - name
+      - pixReady
+      - timeZone
+    VerifyCodeRequest:
+      type: object
+      description: |-
+        Declares fields in snake_case and exposes them in camelCase.
+
+        `validated_data` keeps snake_case keys. DRF derives `validate_<field>` hooks from the exposed
+        name, so validate a single field with `validators` instead.
+      properties:
+        email:
+          type: string
+          format: email
+          minLength: 1
+          maxLength: 254
+        code:
+          type: string
+          minLength: 1
+          maxLength: 12
+        deviceName:
+          type: string
+          minLength: 1
+          default: A new device
+          maxLength: 80
+      required:
+      - code
+      - email
+  securitySchemes:
+    tokenAuth:
+      type: http
+      scheme: bearer
