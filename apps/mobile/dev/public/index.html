@@ -35,6 +35,10 @@
         outline: none;
         min-width: 0;
       }
+      /* react-native-web ignores `thumbColor` while a switch is on. */
+      div:has(+ input[role='switch']) {
+        background-color: #ffffff !important;
+      }
       * {
         scrollbar-width: none;
       }

@@ -1,4 +1,4 @@
-import { render, screen } from '@testing-library/react-native';
+import { fireEvent, render, screen } from '@testing-library/react-native';
 import { StyleSheet } from 'react-native';
 
 import { Amount } from './Amount';
@@ -18,8 +18,9 @@ it('shows and speaks no digit when hidden', () => {
 
 it('shrinks a large figure that does not fit', () => {
   render(<Amount amountMinor={99_999_999_999} currency="MXN" variant="display" />);
+  const figure = screen.getByText('MX$999,999,999.99');
 
-  const { fontSize } = StyleSheet.flatten(screen.getByText('MX$999,999,999.99').props.style);
+  fireEvent(figure, 'layout', { nativeEvent: { layout: { width: 280 } } });
 
-  expect(fontSize).toBeLessThan(typography.display.fontSize);
+  expect(StyleSheet.flatten(figure.props.style).fontSize).toBeLessThan(typography.display.fontSize);
 });

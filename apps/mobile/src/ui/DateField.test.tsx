@@ -5,12 +5,10 @@ import { Platform } from 'react-native';
 import { DateField } from './DateField';
 
 async function pickDate(date) {
+  await userEvent.press(screen.getByRole('button', { name: /Start date/ }));
   if (Platform.OS === 'android') {
-    const open = jest.spyOn(DateTimePickerAndroid, 'open').mockImplementation(() => {});
-    await userEvent.press(screen.getByRole('button', { name: /Start date/ }));
-    act(() => open.mock.lastCall[0].onValueChange({}, date));
+    act(() => DateTimePickerAndroid.open.mock.lastCall[0].onValueChange({}, date));
   } else {
-    await userEvent.press(screen.getByRole('button', { name: /Start date/ }));
     fireEvent(screen.getByTestId('date-picker'), 'valueChange', {}, date);
     await userEvent.press(screen.getByRole('button', { name: 'Done' }));
   }
