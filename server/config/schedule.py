@@ -11,6 +11,10 @@ BEAT_SCHEDULE: dict[str, dict[str, Any]] = {
         "task": "dito.notifications.tasks.requeue_pending_pushes",
         "schedule": 60,
     },
+    "poll-pending-payments": {
+        "task": "dito.payments.tasks.poll_pending_payments",
+        "schedule": 10,
+    },
     "purge-unused-quotes": {
         "task": "dito.fx.tasks.purge_unused_quotes",
         "schedule": 600,
