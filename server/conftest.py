@@ -46,6 +46,11 @@ def contact_api(contact):
 
 
 @pytest.fixture
+def admin_user(db):
+    return create_sample_user(name="Console Admin", is_staff=True, is_superuser=True)
+
+
+@pytest.fixture
 def push_service():
     return get_push_service()
 
