@@ -132,6 +132,7 @@ THROTTLE_RATES = {
     "lookup": (60, 3600),
     "payment": (120, 60),
     "preview": (300, 60),
+    "statement": (10, 60),
 }
 
 # API

@@ -1,11 +1,13 @@
 from datetime import timedelta
 
 from django.db import models
+from django.db.models.functions import Concat
 from django.utils import timezone
 
 from dito.accounts.models import User
 from dito.core.models import BaseModel, build_currency_field
 from dito.core.serializers import MAX_NOTE_LENGTH
+from dito.payments.activity_search import build_search_text
 
 REMINDER_INTERVAL = timedelta(days=1)
 
@@ -21,6 +23,18 @@ class TransactionType(models.TextChoices):
     INTEREST = "interest"
     WITHDRAWAL = "withdrawal"
     REFUND = "refund"
+
+
+# Moving money into savings leaves the wallet, so it is not one of these.
+INCOMING_TYPES = frozenset(
+    {
+        TransactionType.DEPOSIT,
+        TransactionType.RECEIVE,
+        TransactionType.SAVINGS_OUT,
+        TransactionType.INTEREST,
+        TransactionType.REFUND,
+    }
+)
 
 
 class TransactionStatus(models.TextChoices):
@@ -66,6 +80,13 @@ class Transaction(BaseModel):
     limit_usd_minor = models.BigIntegerField(
         default=0, help_text="What this counts toward the daily limit of its UTC day."
     )
+    search_text = models.GeneratedField(
+        expression=build_search_text(
+            Concat("title", models.Value(" "), "note", output_field=models.TextField())
+        ),
+        output_field=models.TextField(),
+        db_persist=True,
+    )
 
     class Meta:
         constraints = [
@@ -89,6 +110,10 @@ class Transaction(BaseModel):
     @property
     def total_minor(self) -> int:
         return self.amount_minor + self.fee_minor
+
+    @property
+    def signed_total_minor(self) -> int:
+        return self.amount_minor if self.type in INCOMING_TYPES else -self.total_minor
 
 
 class DailyUsage(models.Model):

@@ -1,11 +1,12 @@
 from django.urls import path
 
-from dito.payments import request_views, views
+from dito.payments import activity_views, request_views, views
 
 urlpatterns = [
     path("transactions", views.TransactionListView.as_view()),
     path("transactions/preview", views.TransactionPreviewView.as_view()),
-    path("transactions/<uuid:id>", views.TransactionView.as_view()),
+    path("transactions/statement", activity_views.StatementView.as_view()),
+    path("transactions/<uuid:id>", activity_views.TransactionView.as_view()),
     path("actions/resolve", views.ResolveActionView.as_view()),
     path("limits", views.LimitsView.as_view()),
     path("requests", request_views.RequestListView.as_view()),

@@ -1,5 +1,4 @@
 from http import HTTPStatus
-from uuid import UUID
 
 from drf_spectacular.utils import extend_schema
 from rest_framework.response import Response
@@ -8,7 +7,7 @@ from rest_framework.views import APIView
 from dito.accounts.authentication import UserRequest
 from dito.core.pagination import get_page
 from dito.core.serializers import ActionSerializer, parse_body, parse_query
-from dito.payments.activity_selectors import get_transaction, list_transactions
+from dito.payments.activity_selectors import list_transactions
 from dito.payments.activity_serializers import (
     TransactionPageSerializer,
     TransactionQuerySerializer,
@@ -57,13 +56,6 @@ class TransactionListView(MoneyView):
                 proposal_id=body["proposal_id"],
             )
         return Response(TransactionSerializer(payment).data, status=HTTPStatus.CREATED)
-
-
-class TransactionView(APIView):
-    @extend_schema(operation_id="getTransaction", responses=TransactionSerializer)
-    def get(self, request: UserRequest, id: UUID) -> Response:
-        transaction = get_transaction(user=request.user, transaction_id=id)
-        return Response(TransactionSerializer(transaction).data)
 
 
 class TransactionPreviewView(PreviewView):

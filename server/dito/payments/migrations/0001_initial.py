@@ -6,6 +6,7 @@ import django.db.models.deletion
 import django.utils.timezone
 from django.conf import settings
 from django.db import migrations, models
+from django.db.models.functions import Concat, Lower
 
 
 class Migration(migrations.Migration):
@@ -247,6 +248,32 @@ class Migration(migrations.Migration):
                     models.BigIntegerField(
                         default=0,
                         help_text="What this counts toward the daily limit of its UTC day.",
+                    ),
+                ),
+                (
+                    "search_text",
+                    models.GeneratedField(
+                        db_persist=True,
+                        expression=Lower(
+                            models.Func(
+                                models.Func(
+                                    Concat(
+                                        "title",
+                                        models.Value(" "),
+                                        "note",
+                                        output_field=models.TextField(),
+                                    ),
+                                    output_field=models.TextField(),
+                                    template="NORMALIZE(%(expressions)s, NFKD)",
+                                ),
+                                models.Value("[\\u0300-\\u036f]"),
+                                models.Value(""),
+                                models.Value("g"),
+                                function="REGEXP_REPLACE",
+                                output_field=models.TextField(),
+                            )
+                        ),
+                        output_field=models.TextField(),
                     ),
                 ),
                 (
