@@ -34,6 +34,7 @@ INSTALLED_APPS = [
     "dito.proposals",
     "dito.payments",
     "dito.home",
+    "dito.assistant",
 ]
 
 MIDDLEWARE = [
@@ -132,6 +133,7 @@ THROTTLE_RATES = {
     "lookup": (60, 3600),
     "payment": (120, 60),
     "preview": (300, 60),
+    "assistant": (300, 60),
     "statement": (10, 60),
 }
 

@@ -13,6 +13,7 @@ urlpatterns = [
     path("", include("dito.fx.urls")),
     path("", include("dito.contacts.urls")),
     path("", include("dito.proposals.urls")),
+    path("", include("dito.assistant.urls")),
 ]
 
 handler404 = "dito.core.exception_handler.render_not_found"

@@ -1,3 +1,5 @@
+import math
+
 from django.db import models
 from django.utils import timezone
 
@@ -44,6 +46,10 @@ class Proposal(BaseModel):
 
     def __str__(self) -> str:
         return f"{self.action} {self.amount_minor} {self.currency}"
+
+    @property
+    def expires_in_seconds(self) -> int:
+        return max(0, math.ceil((self.expires_at - timezone.now()).total_seconds()))
 
     @property
     def current_state(self) -> str:

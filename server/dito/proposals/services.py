@@ -30,6 +30,13 @@ def cancel_proposal(*, user: User, proposal_id: UUID) -> Proposal:
     return proposal
 
 
+def cancel_open_proposal(*, user: User) -> None:
+    open_proposals = user.proposals.filter(
+        state=ProposalState.PROPOSED, expires_at__gt=timezone.now()
+    )
+    open_proposals.update(state=ProposalState.CANCELLED)
+
+
 def confirm_proposal(
     *,
     user: User,

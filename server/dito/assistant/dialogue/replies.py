@@ -1,0 +1,77 @@
+"""The replies that depend on no data."""
+
+from dito.assistant.dialogue.state import Link, Option, Reply, ReplyKind
+from dito.assistant.language.conversation import Screen
+from dito.assistant.language.questions import Topic
+
+CAPABILITIES = (
+    "I can send, request, split and exchange money, set up repeating transfers, pay by Pix, "
+    "move savings, and answer questions about your balances and activity."
+)
+EXAMPLE_OPTIONS = (
+    Option("Send money", "Send money"),
+    Option("My balances", "What's my balance?"),
+    Option("Recent activity", "Show my recent transactions"),
+)
+
+UNSUPPORTED = Reply(
+    ReplyKind.UNSUPPORTED, f"I can't help with that. {CAPABILITIES}", options=EXAMPLE_OPTIONS
+)
+NOT_AN_INSTRUCTION = Reply(
+    ReplyKind.UNSUPPORTED,
+    f"I didn't read that as an instruction, so I haven't prepared anything. {CAPABILITIES}",
+    options=EXAMPLE_OPTIONS,
+)
+GREETING = Reply(ReplyKind.ANSWER, f"Hi! {CAPABILITIES}", options=EXAMPLE_OPTIONS)
+THANKS = Reply(ReplyKind.ANSWER, "You're welcome.")
+CANCELLED = Reply(ReplyKind.ANSWER, "Okay, I've cancelled that. No money moved.")
+NOTHING_PREPARED = Reply(ReplyKind.ANSWER, "Okay. I haven't prepared anything.")
+NOTHING_TO_CANCEL = Reply(
+    ReplyKind.ANSWER,
+    "There's nothing waiting here to cancel. A payment you already confirmed is in Activity.",
+    link=Link("Open Activity", "/activity"),
+)
+CONFIRM_ON_CARD = Reply(
+    ReplyKind.ANSWER, "Tap Confirm on the card to review it. I never move money from a message."
+)
+NOTHING_TO_CONFIRM = Reply(
+    ReplyKind.ANSWER, "There's nothing waiting for you to confirm.", options=EXAMPLE_OPTIONS
+)
+OTHER_ACCOUNT = Reply(
+    ReplyKind.UNSUPPORTED,
+    "I can only move money between your US dollar balance and your Dito savings. "
+    "For a bank card, use Add funds or Withdraw.",
+    link=Link("Open Savings", "/savings"),
+)
+UNEQUAL_SPLIT = Reply(
+    ReplyKind.UNSUPPORTED,
+    "I prepare equal splits of a total that you paid. "
+    "For exact amounts, shares or another payer, use Add expense.",
+    link=Link("Add expense", "/add-expense"),
+)
+
+SCREENS = {
+    Screen.ADD_FUNDS: ("You can add funds from a card.", "Add funds", "/add-funds"),
+    Screen.WITHDRAW: ("You can withdraw to a linked card.", "Withdraw", "/withdraw"),
+    Screen.NEW_CONTACT: ("You'll need their handle or email.", "Add a contact", "/contacts/new"),
+    Screen.CONTACTS: ("Here are your contacts.", "Open Contacts", "/contacts"),
+    Screen.TABS: ("You can start and manage tabs in Tabs.", "Open Tabs", "/tabs"),
+    Screen.RECURRING: (
+        "You can pause, resume or delete a repeating transfer in Recurring.",
+        "Open Recurring",
+        "/recurring",
+    ),
+    Screen.REQUESTS: ("You can pay or decline requests in Activity.", "Open Activity", "/activity"),
+    Screen.PIX: (
+        "You can scan a code in Pay in Brazil, or paste it here.",
+        "Pay in Brazil",
+        "/pix",
+    ),
+    Screen.SAVINGS: ("Your rate and the terms are in Savings.", "Open Savings", "/savings"),
+    Screen.PROFILE: ("You'll find that in your profile.", "Open Profile", "/profile"),
+}
+
+
+def create_navigation_reply(screen: Screen) -> Reply:
+    text, label, path = SCREENS[screen]
+    return Reply(ReplyKind.ANSWER, text, topic=Topic.NAVIGATION, link=Link(label, path))

@@ -1,0 +1,154 @@
+"""Group the directive clauses of a message into commands, one for each payment."""
+
+from dataclasses import dataclass
+from datetime import date
+
+from dito.assistant.language.clauses import COMMAND_VERB, Clause, Mood
+from dito.assistant.language.entities import Amount, Mention, PixTarget
+from dito.assistant.language.intents import Action, Intent, classify_intent
+from dito.assistant.language.slots import (
+    Slots,
+    count_unknown_words,
+    extract_slots,
+    names_other_account,
+)
+from dito.assistant.language.utterance import Utterance, compile_pattern
+from dito.assistant.language.vocabulary import PUNCTUATION
+
+SEGMENT_START = compile_pattern(PUNCTUATION, r"and|then|also|plus|but|actually|no|sorry|i mean")
+EDGE_CONNECTOR = compile_pattern(rf"{PUNCTUATION}|and|then|also|plus|but|another")
+CORRECTION = compile_pattern(
+    r"actually|instead|rather|sorry|oops|wait|i mean|i meant|correction|^no|, no|scratch that",
+    r"(?:make|change|set|switch|update|bump|raise|lower) (?:it|that|this|the)|should be",
+)
+BACK_REFERENCE = compile_pattern(r"it|that|this|same|the (?:money|payment|transfer|request|amount)")
+PRONOUN = compile_pattern(r"him|her(?! name)|them|he|she")
+ADDITION = compile_pattern(r"^(?:and|add|include|plus|also)|too|as well")
+REMOVAL = compile_pattern(r"(?:remove|without|drop|except|exclude) <person>")
+VERB = compile_pattern(COMMAND_VERB)
+OWN_EXPENSE = compile_pattern(r"i(?: just| have| already)? (?:paid|spent|covered|got|bought)")
+OTHER_PAYER = compile_pattern(
+    r"(?:<person>|he|she|they)(?: just| has| already)? (?:paid|spent|covered|bought)",
+    r"paid(?: for)? by (?!me)\S+",
+)
+UNEQUAL_SPLIT = compile_pattern(r"%|percent|shares|unevenly|unequally|each|apiece|per person")
+REVERSED_DIRECTION = compile_pattern(r"(?<!<note> )from <person>")
+NOT_ENTITY_OR_FILLER = compile_pattern(
+    rf"(?!(?:<\w+>|{PUNCTUATION}|please|thanks|ok|okay|to|from|for|in|on|with|and|my|the|just|only"
+    r"|until|starting|now|use|how|what|about|let|us|do|say|yes|too)(?!\S))\S+"
+)
+
+
+@dataclass(frozen=True)
+class Command:
+    """A request for a money action, or with no `intent`, values for the one in progress."""
+
+    words: Utterance
+    intent: Intent | None
+    slots: Slots
+    # The command in the user's words, complete enough to be sent again on its own.
+    text: str
+
+    def is_correction(self) -> bool:
+        return self.words.contains(CORRECTION)
+
+    def refers_back(self) -> bool:
+        return self.is_correction() or self.words.contains(BACK_REFERENCE)
+
+    def has_pronoun(self) -> bool:
+        return self.words.contains(PRONOUN)
+
+    def adds_people(self) -> bool:
+        return self.words.contains(ADDITION)
+
+    def removes_people(self) -> bool:
+        return self.words.contains(REMOVAL)
+
+    def has_only_values(self) -> bool:
+        return not self.words.contains(NOT_ENTITY_OR_FILLER)
+
+    def is_off_topic(self) -> bool:
+        """Keep "book a table for 4" from answering "How much?"."""
+        allowed_count = 2 if self.slots.currency or self.slots.people else 0
+        return count_unknown_words(self.words) > allowed_count
+
+    def names_other_account(self) -> bool:
+        return names_other_account(self.words)
+
+    def has_reversed_direction(self) -> bool:
+        """In "transfer 50 from Ana", the verb says send and the preposition says request."""
+        return self.words.contains(REVERSED_DIRECTION)
+
+    def is_unequal_split(self) -> bool:
+        return self.words.contains(UNEQUAL_SPLIT) or self.words.contains(OTHER_PAYER)
+
+
+def extract_commands(clauses: list[Clause], *, today: date) -> list[Command]:
+    words = _select_instruction_words(clauses)
+    groups: list[Utterance] = []
+    for segment in words.split_before(SEGMENT_START) if words else []:
+        if groups and not _starts_new_command(groups[-1], segment):
+            groups[-1] += segment
+        else:
+            groups.append(segment)
+    return [_create_command(group, groups[0], today) for group in groups]
+
+
+def _select_instruction_words(clauses: list[Clause]) -> Utterance:
+    source = clauses[0].words.source
+    directives = [clause for clause in clauses if clause.mood is Mood.DIRECTIVE]
+    words = sum((clause.words for clause in directives), Utterance(source, ()))
+    if classify_intent(words) != Intent(Action.SPLIT):
+        return words
+    # "I paid 90 for dinner, split it with Ana" states its amount in a report.
+    selected = [
+        clause.words
+        for clause in clauses
+        if clause.mood is Mood.DIRECTIVE
+        or clause.words.contains(OTHER_PAYER)
+        or (
+            clause.mood is Mood.REPORT
+            and clause.words.contains(OWN_EXPENSE)
+            and not words.get_entity(Amount)
+        )
+    ]
+    return sum(selected, Utterance(source, ()))
+
+
+def _has_target(words: Utterance) -> bool:
+    return any(isinstance(token.entity, Mention | PixTarget) for token in words.tokens)
+
+
+def _starts_new_command(current: Utterance, segment: Utterance) -> bool:
+    current_amount, amount = current.get_entity(Amount), segment.get_entity(Amount)
+    current_intent, intent = classify_intent(current), classify_intent(segment)
+    if segment.contains(CORRECTION):
+        return bool(current_amount and amount) or (_has_target(current) and _has_target(segment))
+    if current_amount and amount:
+        return (_has_target(current) and _has_target(segment)) or bool(
+            intent and intent.is_explicit and amount != current_amount
+        )
+    if segment.get_entity(PixTarget) and current.get_entity(PixTarget):
+        return True
+    if not (current_intent and intent and intent.is_explicit) or intent == current_intent:
+        return False
+    is_self_contained = intent.action not in (Action.SEND, Action.REQUEST, Action.SPLIT)
+    return (_has_target(current) and _has_target(segment)) or (
+        is_self_contained and bool(current_amount or _has_target(current))
+    )
+
+
+def _create_command(words: Utterance, first_group: Utterance, today: date) -> Command:
+    text = _trim_connectors(words).get_source_text()
+    verb = first_group.find_span(VERB)
+    if verb and words is not first_group and not words.contains(VERB):
+        text = f"{verb.get_group().get_source_text()} {text}"
+    return Command(words, classify_intent(words), extract_slots(words, today=today), text)
+
+
+def _trim_connectors(words: Utterance) -> Utterance:
+    while words and words.get_slice(0, 1).matches(EDGE_CONNECTOR):
+        words = words.get_slice(1)
+    while words and words.get_slice(-1).matches(EDGE_CONNECTOR):
+        words = words.get_slice(0, -1)
+    return words

@@ -1,0 +1,147 @@
+"""Recognize replies that steer the conversation, and requests for another screen."""
+
+import re
+from enum import Enum, auto
+
+from dito.assistant.language.utterance import Utterance, compile_pattern
+from dito.assistant.language.vocabulary import PUNCTUATION
+
+
+class Signal(Enum):
+    AFFIRM = auto()
+    DENY = auto()
+    CANCEL = auto()
+    THANKS = auto()
+    GREETING = auto()
+
+
+class Screen(Enum):
+    ADD_FUNDS = auto()
+    WITHDRAW = auto()
+    NEW_CONTACT = auto()
+    CONTACTS = auto()
+    TABS = auto()
+    RECURRING = auto()
+    REQUESTS = auto()
+    PIX = auto()
+    SAVINGS = auto()
+    PROFILE = auto()
+
+
+FILLER = compile_pattern(
+    PUNCTUATION, r"please|oh|um|uh|hmm|well|actually|just|dito|then|wait|sorry"
+)
+YES = (
+    r"(?:yes|yeah|yep|yup|y|sure|ok|okay|correct|right|exactly|confirm|confirmed|approve|go ahead"
+    r"|(?:do|send|pay|confirm|approve) (?:it|that)(?: now)?|go for it|proceed|(?:that is|sounds"
+    r"|looks) (?:right|good|correct|fine|it)|that one|i confirm|him|her)"
+)
+CANCELLATION = (
+    r"(?:never mind|cancel|forget|scrap|scratch|stop|abort|undo|nothing|not now|start over"
+    r"|(?:i )?changed my mind|do not(?: bother| do| send| pay)?|leave)"
+    r"(?: about)?(?: it| that| this| everything| the (?:payment|transfer|request|proposal))?"
+)
+GRATITUDE = r"(?:thanks|thank you|cheers)(?: a lot| so much| very much)?"
+SIGNAL_RULES: tuple[tuple[re.Pattern[str], Signal], ...] = (
+    (re.compile(rf"(?:(?:no|ok|okay) )*(?:{CANCELLATION} ?)+(?:{GRATITUDE})?"), Signal.CANCEL),
+    (re.compile(rf"(?:(?:great|cool|perfect|ok|okay) )?{GRATITUDE}|(?:good)?bye"), Signal.THANKS),
+    (re.compile(rf"(?:{YES} ?)+(?:{GRATITUDE})?"), Signal.AFFIRM),
+    (
+        re.compile(
+            rf"(?:(?:no|nope|nah|n|neither|none(?: of them| of those)?|(?:that is )?wrong"
+            rf"|someone else)(?: |$))+(?:{GRATITUDE})?"
+        ),
+        Signal.DENY,
+    ),
+    (
+        re.compile(
+            r"(?:hi|hello|hey|yo|good (?:morning|afternoon|evening))(?: there)?|help(?: me)?"
+            r"|what (?:else )?can (?:you do|i (?:ask|say|do))(?: for me| you| here)?"
+        ),
+        Signal.GREETING,
+    ),
+)
+TRAILING_CANCELLATION = compile_pattern(
+    rf"(?:{PUNCTUATION}|actually|no|wait|but) {CANCELLATION}(?: {PUNCTUATION}| thanks| please)*$",
+    r"(?:just kidding|jk|, not|or not)(?: [.!])*$",
+)
+OPTION_NUMBER = re.compile(
+    r"(?:(?:i mean|i meant|it is|to|use|pick|choose|take|do|with|go|send|the|number|option) )*"
+    r"(?:(?P<number>\d)(?P<suffix>st|nd|rd|th)?|(?P<last>last|latter)|former|top|one)"
+    r"(?: one| option| contact| 1st)?"
+)
+
+SCREEN_RULES: tuple[tuple[re.Pattern[str], Screen], ...] = (
+    (
+        compile_pattern(
+            r"(?:pause|resume|stop|cancel|delete|skip|edit|end)(?: \S+){0,4}"
+            r" (?:recurring|scheduled|schedule|<frequency>|repeating|standing)"
+        ),
+        Screen.RECURRING,
+    ),
+    (
+        compile_pattern(
+            r"(?:pay|decline|reject|accept|approve|cancel) (?:the|my|that|his|her|their"
+            r"|<person> 's)"
+            r"(?: \S+)? requests?"
+        ),
+        Screen.REQUESTS,
+    ),
+    (
+        compile_pattern(r"(?:add|create|new|save)(?: \S+){0,4} contact|add \S+ to my contacts"),
+        Screen.NEW_CONTACT,
+    ),
+    (
+        compile_pattern(r"(?:show|open|list|edit|delete|remove|see|are)(?: \S+){0,2} contacts?"),
+        Screen.CONTACTS,
+    ),
+    (
+        compile_pattern(r"(?:create|start|new|open an?|make an?|leave)(?: \S+){0,3} (?:tab|<tab>)"),
+        Screen.TABS,
+    ),
+    (compile_pattern(r"scan|qr|pay in brazil|set up pix"), Screen.PIX),
+    (compile_pattern(r"savings terms|(?:open|eligible for) savings"), Screen.SAVINGS),
+    (
+        compile_pattern(
+            r"(?:add|deposit|load)(?: some| more)? (?:funds|money|cash|<amount>)"
+            r"(?=$| [.?!]| please| from| with| using| (?:to|into) my (?:\S+ )?(?:balance|wallet"
+            r"|account))",
+            r"top up(?! (?:my )?savings)|fund my",
+        ),
+        Screen.ADD_FUNDS,
+    ),
+    (compile_pattern(r"(?:withdraw|cash out)(?!.* savings?(?!\S))"), Screen.WITHDRAW),
+    (
+        compile_pattern(
+            r"(?:sign|log)(?: me)? out|display currency|notifications?|settings|profile|my handle",
+            r"(?:delete|close|erase) my (?:account|data)|(?:add|link|remove)(?: \S+){1,2} card",
+        ),
+        Screen.PROFILE,
+    ),
+)
+
+
+def classify_signal(words: Utterance) -> Signal | None:
+    if words.contains(TRAILING_CANCELLATION):
+        return Signal.CANCEL
+    text = words.remove(FILLER).text
+    return next((signal for pattern, signal in SIGNAL_RULES if pattern.fullmatch(text)), None)
+
+
+def classify_screen(words: Utterance) -> Screen | None:
+    return next((screen for pattern, screen in SCREEN_RULES if words.contains(pattern)), None)
+
+
+def parse_option_index(words: Utterance, *, allows_cardinal: bool) -> int | None:
+    """Return 1 for "the second one" and -1 for "the last". `allows_cardinal` accepts "2" too."""
+    match = OPTION_NUMBER.fullmatch(words.remove(FILLER).text)
+    if match is None:
+        return None
+    if match["last"]:
+        return -1
+    is_cardinal = (match.group().endswith("one") and not match["number"]) or (
+        match["number"] and not match["suffix"]
+    )
+    if (is_cardinal and not allows_cardinal) or match["number"] == "0":
+        return None
+    return int(match["number"] or 1) - 1

@@ -1,0 +1,154 @@
+"""Classify which money action a command asks for."""
+
+import re
+from dataclasses import dataclass
+from enum import StrEnum
+
+from dito.assistant.language.entities import FundingSource
+from dito.assistant.language.utterance import Utterance, compile_pattern
+from dito.assistant.language.vocabulary import MONEY_NOUN, POSSESSIVE, PUNCTUATION, SEND_VERB
+
+
+class Action(StrEnum):
+    """The values equal the Proposal's actions."""
+
+    SEND = "send"
+    REQUEST = "request"
+    SPLIT = "split"
+    SETTLE = "settle"
+    EXCHANGE = "exchange"
+    RECURRING = "recurring"
+    PIX = "pix"
+    SAVINGS_IN = "savings_in"
+    SAVINGS_OUT = "savings_out"
+
+
+@dataclass(frozen=True)
+class Intent:
+    action: Action
+    # False when only a noun or a preposition implies the action. "Make the transfer private" and
+    # "it's going to Ana" then continue a request instead of turning it into a send.
+    is_explicit: bool = True
+
+
+POLITENESS = compile_pattern(
+    PUNCTUATION,
+    r"please|kindly|thanks|thank you|now|just|also|ok|okay|hey|hi|yes|dito|quickly|asap|for me",
+)
+VALUE = r"(?:<amount>|<quantity>|<currency>)"
+MONEY = rf"(?:{VALUE}|{MONEY_NOUN})"
+GAP = r"(?: \S+){0,6}?"
+SOMEONE = r"(?:<person>|him|her|them|someone|somebody|(?:a|my) friend)"
+OWN_SAVINGS = (
+    r"(?:(?:my|our)(?: dito)? savings?(?: account| balance| pot)?|(?:the )?savings(?! account))"
+)
+
+SETTLE = compile_pattern(
+    rf"settle(?: up|$|{GAP} (?:<tab>|<person>|tabs?|debts?|balance))|(?:square|even) (?:up"
+    r"|things up)",
+    r"(?:pay|clear|close)(?: off| up| out)?(?: what i owe| my (?:share|part|debts?))?"
+    r"(?: in| on| of)?(?: the| my| our)? <tab>",
+    r"pay(?: back)? <person>(?: back)? (?:what|everything|all) i owe",
+)
+PIX = compile_pattern(
+    rf"<pix>|^pix$|pix(?: <person>)? {VALUE}|(?:via|by|with|using|through|over) pix",
+    rf"(?:{SEND_VERB}|make|do)(?: an?)?(?: <amount>)? pix|pix (?:payment|transfer|to)",
+)
+SPLIT = compile_pattern(
+    rf"(?:split(?:ting)?|divide|divvy){GAP} (?:{MONEY}|<person>|<tab>|<party>|bill|check|cost"
+    r"|expense)",
+    r"^split$|share (?:the |a )?(?:<amount>|bill|cost|expense)|go (?:halves|dutch)",
+    rf"(?:add|put|log|record|charge|enter){GAP} (?:<tab>|(?:an? |the )?expense|(?:to|on) \S+ tab)",
+    r"<amount> .*(?:to|on|in|into) (?:the |my |our )?<tab>",
+)
+SAVINGS_OUT = compile_pattern(
+    rf"(?:take|withdraw|pull|move|get|remove|grab|bring){GAP} <funding>",
+    rf"<funding>{GAP} (?:to|into) (?:my |the )?(?:\S+ )?(?:balance|wallet|<currency>)",
+    r"^<amount> <funding>$",
+)
+SAVINGS_IN = compile_pattern(
+    rf"(?:{SEND_VERB}|put|add|deposit|save|stash|stick|throw|park|^<amount>){GAP}"
+    rf" (?:to|into|in) {OWN_SAVINGS}",
+    rf"(?:save|stash|set aside|put aside|put away) (?:another )?<amount>|top up {OWN_SAVINGS}",
+    r"(?:put|set) <amount> (?:aside|away)",
+)
+EXCHANGE = compile_pattern(
+    r"(?:convert|exchange|swap|sell|trade)(?: in| all| of| my| some| from| to| into"
+    rf"| for)* {VALUE}",
+    r"(?:convert|exchange|swap|change)(?: my| some)? (?:money|currency|currencies|funds|cash)",
+    r"(?:buy|purchase)(?: me| some)? (?:<amount>|<currency>)|get me <amount>$|^(?:convert"
+    r"|exchange)$",
+    r"(?:make|do) (?:an?|the)(?: currency)? (?:exchange|conversion)",
+    rf"(?:change|turn|switch|move|transfer)(?: all| of| my| some)* {VALUE}{GAP}"
+    r" (?:to|into|for)(?: my)? <currency>",
+)
+REQUEST = compile_pattern(
+    rf"(?<!'s )(?<!his )(?<!her )(?<!their )request(?:ing)?(?! (?:that )?you){GAP}"
+    rf" (?:{MONEY}|{SOMEONE}|it)",
+    rf"(?:{MONEY}|<person>)(?: \S+){{0,4}}? (?<!'s )(?<!his )(?<!her )(?<!their )request(?:ing"
+    r"|ed)?",
+    r"(?:^|to |(?:make|send|create|do|start) (?:it )?a )request$",
+    rf"(?:collect|borrow|receive|recover|claim|ask for|asking for){GAP} {MONEY}|collect from",
+    rf"(?:charge|bill|invoice) (?:{SOMEONE}|<amount> to <person>)",
+    rf"ask(?:ing)? (?:{SOMEONE} (?:for|{VALUE}|to (?:{SEND_VERB}|chip in))|{VALUE} from)",
+    rf"{SEND_VERB}(?: {SOMEONE})? (?:an?|the)(?: <amount>)? (?:invoice|bill(?= for| to| of))",
+    rf"(?:{SOMEONE}|he|she|they|friend|who)(?: still| also)? owes? (?:me|us|<amount>)",
+    rf"{SEND_VERB} (?:me|us) (?:back|(?:\S+ )?{MONEY}(?! (?:history|details|list)))|(?:pay|repay"
+    r"|reimburse) me",
+    rf"{SEND_VERB}{GAP} {MONEY}{GAP} to (?:me|us)|(?:get|be) paid(?! to)(?<!will be paid)",
+    rf"(?:get|need|want|take|pull) (?:\S+ )?{MONEY}(?: back)?(?: <note>)? (?:from|off) <person>",
+    rf"(?:have|get|make|tell|remind|need|want) {SOMEONE} (?:to )?{SEND_VERB}",
+    rf"^<person> (?:(?:should|must|needs to|has to) )?{SEND_VERB}",
+)
+SEND = compile_pattern(
+    rf"(?<!a )(?<!the )(?<!this )(?<!private )(?:{SEND_VERB}|deposit){GAP} (?:{MONEY}|it|some"
+    r"|that)",
+    rf"{SEND_VERB}(?: back| over| to| at| <funding>)* {SOMEONE}(?! (?:an?|my|the|this|your) )",
+    r"i(?: still| also)? owe (?:<person>|him|her|them|<amount>)|(?:^|to )(?:pay|transfer|send)$",
+    r"pay <note>|pay for",
+)
+IMPLIED_SEND = compile_pattern(
+    r"(?:make|making|do|doing|initiate|start|schedule|set up|create|process|complete|arrange|need"
+    rf"|want|like|have|with|perform|put in|help|new){GAP} (?:payment|transfer)",
+    r"(?:make|making|do|start|set up|create)(?: an?| the| another)?(?: \S+)? transaction",
+    r"(?:payment|transfer|transaction) .*(?:<person>|<amount>)|^(?:an? )?(?:\S+ )?(?:payment"
+    r"|transfer)$",
+    r"(?:<amount>|money) (?:to be )?(?:sent|transferred|paid)|to be (?:sent|transferred)|(?:you"
+    r"|to) sent",
+    r"^<amount>(?: <note>)? to <person>|(?:want|like|need) <person> to (?:have|get|receive)"
+    r" <amount>",
+    r"transferring|to transfer",
+)
+IMPLIED_REQUEST = compile_pattern(r"^<amount>(?: <note>)? from <person>")
+IMPLIED_RECURRING = compile_pattern(
+    r"(?:recurring|repeating|regular|automatic|standing) (?:\S+ )?(?:payment|transfer|order)"
+)
+OTHER_PARTY = compile_pattern(
+    r"<person>|(?:his|her|their|someone 's|somebody 's|'s) (?:\S+ )?(?:account|savings?)"
+)
+BILL_PAYMENT = compile_pattern(rf"(?:pay|paying) {POSSESSIVE} (?:\S+ ){{0,3}}bills?")
+
+ACTION_RULES: tuple[tuple[re.Pattern[str], Intent], ...] = (
+    (SETTLE, Intent(Action.SETTLE)),
+    (PIX, Intent(Action.PIX)),
+    (SPLIT, Intent(Action.SPLIT)),
+    (REQUEST, Intent(Action.REQUEST)),
+    (IMPLIED_RECURRING, Intent(Action.RECURRING)),
+    (EXCHANGE, Intent(Action.EXCHANGE)),
+    (SEND, Intent(Action.SEND)),
+    (IMPLIED_REQUEST, Intent(Action.REQUEST, is_explicit=False)),
+    (IMPLIED_SEND, Intent(Action.SEND, is_explicit=False)),
+)
+
+
+def classify_intent(words: Utterance) -> Intent | None:
+    words = words.remove(POLITENESS)
+    if words.contains(BILL_PAYMENT):
+        return None
+    if not words.contains(OTHER_PARTY):
+        if FundingSource("savings") in words.get_entities(FundingSource):
+            if words.contains(SAVINGS_OUT):
+                return Intent(Action.SAVINGS_OUT)
+        elif words.contains(SAVINGS_IN):
+            return Intent(Action.SAVINGS_IN)
+    return next((intent for pattern, intent in ACTION_RULES if words.contains(pattern)), None)

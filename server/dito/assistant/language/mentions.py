@@ -1,0 +1,210 @@
+"""Tag the people, tabs and Pix keys that a message mentions, known or not."""
+
+import re
+from dataclasses import replace
+
+from dito.assistant.language.currencies import CURRENCIES_BY_NAME
+from dito.assistant.language.entities import Person, PixTarget, TabName
+from dito.assistant.language.names import NameIndex
+from dito.assistant.language.utterance import Span, Utterance, compile_pattern
+from dito.assistant.language.vocabulary import (
+    CLAUSE_END,
+    COMMON_WORDS,
+    MONEY_NOUN,
+    RELATION,
+    SEND_VERB,
+    TITLE,
+    WORD,
+)
+
+MAX_NAME_WORD_COUNT = 8
+PERSON_VERB = rf"(?:{SEND_VERB}|ask|request|charge|bill|invoice|remind|owe|paid|sent|pix)"
+# A name that is also a common word ("Will", "Bill", "May") counts only in these contexts.
+NAME_CONTEXT_BEFORE = re.compile(
+    rf"(?:^| )(?:{PERSON_VERB}|to|from|with|have|did|does|has|<person> (?:and|,))$"
+)
+NAME_CONTEXT_AFTER = re.compile(r"(?:owes|paid|sent|'s)(?: |$)")
+NOT_NAME_CONTEXT = re.compile(r"(?:^| )(?:want|need|like|have|going|wish|how|able) to$")
+# Words that are part of the grammar wherever they stand, whatever the contacts are called.
+RESERVED_WORDS = {"me", "my", "i", "you", "it", "a", "the", "to", "from", "for", "money", "savings"}
+
+ADDRESS = r"(?:\S*@\S+)"
+PIX_KEY = (
+    r"(?:[0-9a-f]{8}-[0-9a-f-]{27}|\d{3}\.\d{3}\.\d{3}-\d\d|\w\w\.\w{3}\.\w{3}/\w{4}-\d\d"
+    r"|[+(][\d()-]{10,}|\d{7}-\d{4}|\d{11,14})"
+)
+ADDRESS_PATTERN = compile_pattern(ADDRESS)
+PIX_KEY_PATTERN = compile_pattern(PIX_KEY)
+PIX_EMAIL_PATTERN = compile_pattern(r"\S+@\S+")
+TAB_PATTERN = compile_pattern(
+    r"(?:to|in|on|into|for|from|with|of|up|settle|is|show|open|check|about|^)(?: ?(?:the|my"
+    r"|our))? ?"
+    r"(?<!\S)(?P<value>(?P<name>(?:(?!(?:to|in|on|into|for|the|my|our|a|up|new) )[^\s<,]+ ){1,5})"
+    r"(?:tab|group))"
+)
+TAB_CONTEXT_BEFORE = re.compile(
+    r"(?:^|settle(?: up)?(?: in| on| for)?|(?:add|put|log|split|owes?|owed) .*(?:to|in|on|into))"
+    r"(?: ?(?:the|my|our))?$"
+)
+NAME_WORD = rf"(?:(?!(?:{TITLE}|{RELATION}) ){WORD})"
+UNKNOWN_NAME_PATTERNS = tuple(
+    compile_pattern(
+        rf"{before}(?:(?:my|the|our) )?(?:(?:{TITLE}|{RELATION}) )?"
+        rf"(?P<value>{WORD}(?: {NAME_WORD}){{0,2}}){after}"
+    )
+    for before, after in (
+        (rf"(?:{SEND_VERB}|ask|request|charge|bill|invoice|owe)(?: back)? ", r"(?= <amount>)"),
+        (
+            r"(?:pay|ask|reimburse|repay|have|get|tell)(?: back)? ",
+            r"(?= for | back| to | send| pay)",
+        ),
+        (r"(?:pay|reimburse|repay|owe)(?: back)? ", CLAUSE_END),
+        (rf"{SEND_VERB} ", rf"(?= (?:some |a )?{MONEY_NOUN})"),
+        (r"(?:^|did |does |has |[.,] )", r"(?= (?:owes?|pay me|paid me|send me|sent me)(?!\S))"),
+    )
+)
+UNKNOWN_NAME_START = compile_pattern(
+    rf"(?:(?:<amount>|<note>|<currency>|{MONEY_NOUN}|{SEND_VERB}|it|request|going|goes|sent|split"
+    rf"|settle|up|actually|no|^)(?: over| back)? ?(?<!\S)(?:to|from|with|between)"
+    rf"|<person>(?: ,)? (?:and|or|,)|(?:name|recipient|contact|receiver) is|named|me(?: ,)? and)"
+    rf" (?:(?:my|the|our) )?(?:(?:{TITLE}|{RELATION}) (?=[^\W\d]))?(?P<value>{WORD})"
+)
+QUALIFIED_PERSON = compile_pattern(
+    rf"(?:(?:my|our|the) )?(?:(?:{TITLE}|{RELATION}|dear|good|best|contact|named|called) )+"
+    r"(?:, )?<person>|(?:my|our) <person>"
+)
+RELATIVE_OF_PERSON = compile_pattern(rf"<person> 's (?:{RELATION}|<person>)")
+RELATION_PATTERN = re.compile(RELATION)
+GENERIC_RELATIONS = {"friend", "pal", "buddy", "mate", "relative"}
+
+
+def tag_pix_keys(utterance: Utterance, *, is_pix_expected: bool) -> Utterance:
+    """An email address is a Pix key only in a Pix payment; otherwise it names a contact."""
+    utterance = utterance.tag(PIX_KEY_PATTERN, _parse_pix_key)
+    if is_pix_expected or "pix" in utterance.text.split():
+        utterance = utterance.tag(PIX_EMAIL_PATTERN, _parse_pix_key)
+    return utterance
+
+
+def tag_tabs(utterance: Utterance, *, tabs: NameIndex, contacts: NameIndex) -> Utterance:
+    utterance = utterance.tag(TAB_PATTERN, lambda span: _parse_tab(span, tabs))
+    index = 0
+    while index < len(utterance.tokens):
+        words = _get_words(utterance, index)
+        match = tabs.match_words(words)
+        is_contact = words[0] in contacts and not (match and match.word_count > 1)
+        if (
+            match
+            and not is_contact
+            and TAB_CONTEXT_BEFORE.search(utterance.get_slice(0, index).text)
+        ):
+            end = index + match.word_count
+            if index > 0 or end == len(utterance.tokens):
+                text = utterance.get_slice(index, end).get_source_text()
+                utterance = utterance.replace_range(index, end, TabName(text, match.ids, True))
+        index += 1
+    return utterance
+
+
+def tag_contacts(utterance: Utterance, *, contacts: NameIndex) -> Utterance:
+    """Tag handles, email addresses and contact names."""
+    utterance = utterance.tag(ADDRESS_PATTERN, lambda span: _parse_address(span, contacts))
+    index = 0
+    while index < len(utterance.tokens):
+        match = contacts.match_words(_get_words(utterance, index))
+        if match and (match.word_count > 1 or _is_name_in_context(utterance, index)):
+            end = index + match.word_count
+            text = utterance.get_slice(index, end).get_source_text().removesuffix("'s")
+            utterance = utterance.replace_range(index, end, Person(text, match.ids, True))
+        index += 1
+    return utterance
+
+
+def tag_unknown_people(utterance: Utterance, *, contacts: NameIndex) -> Utterance:
+    """Tag words that stand where a name would, so that no other recipient is assumed."""
+    utterance = utterance.tag(QUALIFIED_PERSON, lambda span: span.get_group().get_entity(Person))
+    utterance = utterance.tag(RELATIVE_OF_PERSON, lambda span: Person(_get_source_text(span, 0)))
+    for pattern in UNKNOWN_NAME_PATTERNS:
+        utterance = utterance.tag(pattern, lambda span: _parse_unknown_person(span, contacts))
+    previous_text = ""
+    # Each name found in a list makes the next one visible.
+    while utterance.text != previous_text:
+        previous_text = utterance.text
+        utterance = utterance.tag(
+            UNKNOWN_NAME_START, lambda span: _parse_unknown_person(span, contacts)
+        )
+    return _attach_unknown_surnames(utterance)
+
+
+def create_unknown_person(words: Utterance, *, contacts: NameIndex) -> Person | None:
+    """Return `words` as a near miss or an unknown person, or None if they are ordinary words."""
+    texts = [token.text for token in words.tokens]
+    if not texts or not all(_is_possible_name(text) for text in texts):
+        return None
+    return Person(words.get_source_text().removesuffix("'s"), contacts.find_similar(texts))
+
+
+def _get_words(utterance: Utterance, index: int) -> list[str]:
+    return [token.text for token in utterance.tokens[index : index + MAX_NAME_WORD_COUNT]]
+
+
+def _get_source_text(span: Span, group: str | int) -> str:
+    return span.get_group(group).get_source_text()
+
+
+def _is_possible_name(word: str) -> bool:
+    is_known_word = word in COMMON_WORDS or word in GENERIC_RELATIONS or word in CURRENCIES_BY_NAME
+    return word.replace("'", "").isalpha() and word != "'s" and not is_known_word
+
+
+def _is_name_in_context(utterance: Utterance, index: int) -> bool:
+    word = utterance.tokens[index].text
+    before, after = utterance.get_slice(0, index).text, utterance.get_slice(index + 1).text
+    if word in CURRENCIES_BY_NAME and before[-1:].isdigit():
+        return False
+    if word not in COMMON_WORDS or len(utterance.tokens) == 1:
+        return word not in RESERVED_WORDS
+    if word in RESERVED_WORDS or NOT_NAME_CONTEXT.search(before):
+        return False
+    return bool(NAME_CONTEXT_BEFORE.search(before) or NAME_CONTEXT_AFTER.match(after))
+
+
+def _parse_pix_key(span: Span) -> PixTarget:
+    return PixTarget(_get_source_text(span, 0))
+
+
+def _parse_address(span: Span, contacts: NameIndex) -> Person:
+    if ids := contacts.match_address(span[0]):
+        return Person(span[0], ids, is_exact=True)
+    # A handle belongs to one account, so "@maria" is only a near miss for a contact named Maria.
+    is_handle = span[0].startswith("@")
+    return Person(span[0], contacts.find_similar([span[0][1:]]) if is_handle else ())
+
+
+def _parse_tab(span: Span, tabs: NameIndex) -> TabName:
+    words = span["name"].split()
+    text = _get_source_text(span, "name")
+    match = tabs.match_words(words)
+    if match and match.word_count == len(words):
+        return TabName(text, match.ids, is_exact=True)
+    return TabName(text, tabs.find_similar(words))
+
+
+def _parse_unknown_person(span: Span, contacts: NameIndex) -> Person | None:
+    return create_unknown_person(span.get_group("value"), contacts=contacts)
+
+
+def _attach_unknown_surnames(utterance: Utterance) -> Utterance:
+    """Make "Alex Smith" a near miss when the contact is Alex Silva."""
+    for index in reversed(range(len(utterance.tokens) - 1)):
+        person, following = utterance.tokens[index].entity, utterance.tokens[index + 1]
+        if not isinstance(person, Person) or "@" in person.text:
+            continue
+        if isinstance(following.entity, Person) and not person.is_exact:
+            person = following.entity
+        elif following.entity or not _is_possible_name(following.text):
+            continue
+        text = utterance.get_slice(index, index + 2).get_source_text()
+        near_miss = replace(person, text=text, is_exact=False)
+        utterance = utterance.replace_range(index, index + 2, near_miss)
+    return utterance

@@ -1,0 +1,1 @@
+"""Price an instruction with its action's preview, and word the Proposal."""
