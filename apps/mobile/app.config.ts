@@ -51,7 +51,10 @@ const config: ExpoConfig = {
       },
     ],
     ['expo-local-authentication', { faceIDPermission: FACE_ID_PERMISSION }],
-    ['expo-notifications', { icon: './assets/notification-icon.png', color: '#446200' }],
+    [
+      'expo-notifications',
+      { icon: './assets/notification-icon.png', color: '#446200', defaultChannel: 'payments' },
+    ],
     ['expo-secure-store', { faceIDPermission: FACE_ID_PERMISSION }],
     [
       'expo-splash-screen',

@@ -1,11 +1,14 @@
 from django.contrib import admin
 from django.urls import include, path
 
+from dito.core.health import get_health
+
 admin.site.site_header = admin.site.site_title = "Dito operations"
 admin.site.site_url = None
 
 urlpatterns = [
     path("console/", admin.site.urls),
+    path("health", get_health),
     path("", include("dito.home.urls")),
     path("", include("dito.payments.urls")),
     path("", include("dito.accounts.urls")),

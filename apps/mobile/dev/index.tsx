@@ -2,7 +2,26 @@
 import '@expo/metro-runtime';
 
 import { registerRootComponent } from 'expo';
+import { Appearance } from 'react-native';
 
+import { setApiUrl } from '@/api';
 import { App } from '@/App';
+import { DatePickerContext } from '@/ui';
 
-registerRootComponent(App);
+import { BrowserDatePicker } from './BrowserDatePicker';
+import { configureQrDecoder } from './configureQrDecoder';
+import { browserServices } from './services/browserServices';
+import { STORAGE_KEYS } from './services/storageKeys';
+
+const apiPort = process.env.EXPO_PUBLIC_API_PORT ?? '8000';
+
+setApiUrl(localStorage.getItem(STORAGE_KEYS.apiUrl) ?? `http://${location.hostname}:${apiPort}`);
+configureQrDecoder();
+// react-native-web omits this method, which only affects native views.
+Appearance.setColorScheme = () => {};
+
+registerRootComponent(() => (
+  <DatePickerContext value={{ Picker: BrowserDatePicker }}>
+    <App services={browserServices} />
+  </DatePickerContext>
+));

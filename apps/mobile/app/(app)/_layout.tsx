@@ -1,5 +1,4 @@
-import { Stack } from 'expo-router';
+export { SignedInLayout as default } from '@/features/navigation/SignedInLayout';
 
-export default function SignedInLayout() {
-  return <Stack screenOptions={{ headerShown: false }} />;
-}
+// Puts the tabs under a screen that a deep link opens, so that Back leads to Home.
+export const unstable_settings = { anchor: '(tabs)' };

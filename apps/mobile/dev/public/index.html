@@ -42,6 +42,34 @@
       * {
         scrollbar-width: none;
       }
+      /* Stand-ins for system prompts. */
+      dialog {
+        width: 240px;
+        padding: 20px 20px 8px;
+        border: 0;
+        border-radius: 20px;
+        color-scheme: light dark;
+        font:
+          15px/20px Inter,
+          system-ui;
+        text-align: center;
+        white-space: pre-line;
+        overflow-wrap: anywhere;
+      }
+      dialog h2 {
+        margin: 0;
+        font-size: 17px;
+      }
+      dialog button {
+        width: 100%;
+        height: 44px;
+        border: 0;
+        border-top: 1px solid #8884;
+        outline: none;
+        background: none;
+        font: inherit;
+        font-weight: 600;
+      }
     </style>
   </head>
   <body>

@@ -1,3 +1,7 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+
+import { FakeWebSocket } from './FakeWebSocket';
+
 jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/src/mock'));
 jest.mock('react-native-keyboard-controller', () =>
   jest.requireActual('react-native-keyboard-controller/jest'),
@@ -30,3 +34,20 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
 
 // An icon that finds its font missing updates its state after the test has ended.
 jest.mock('expo-font', () => ({ ...jest.requireActual('expo-font'), isLoaded: () => true }));
+
+jest.mock('expo-crypto', () => ({ randomUUID: jest.requireActual('node:crypto').randomUUID }));
+
+jest.mock('expo-localization', () => {
+  const locales = [{ languageTag: 'en-US', decimalSeparator: '.', digitGroupingSeparator: ',' }];
+  const calendars = [{ timeZone: 'UTC', uses24hourClock: true }];
+  return {
+    getLocales: () => locales,
+    useLocales: () => locales,
+    getCalendars: () => calendars,
+    useCalendars: () => calendars,
+  };
+});
+
+globalThis.WebSocket = FakeWebSocket;
+
+beforeEach(() => AsyncStorage.clear());

@@ -1,3 +1,5 @@
+import * as SplashScreen from 'expo-splash-screen';
+import { useEffect } from 'react';
 import { View } from 'react-native';
 
 import { useTranslation } from '@/i18n';
@@ -9,6 +11,9 @@ type CrashViewProps = { retry: () => unknown };
 
 /** The root error boundary's view. It replaces the app's providers, so it has its own theme. */
 export function CrashView({ retry }: CrashViewProps) {
+  // A crash during launch happens before the root layout has hidden the splash screen.
+  useEffect(() => SplashScreen.hide(), []);
+
   return (
     <ThemeProvider>
       <CrashMessage retry={retry} />

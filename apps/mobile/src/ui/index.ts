@@ -57,3 +57,4 @@ export * from './Touchable';
 export * from './UiProvider';
 export * from './useAnnouncement';
 export * from './usePullToRefresh';
+export * from './useRemainingSeconds';

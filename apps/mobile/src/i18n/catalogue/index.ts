@@ -1,4 +1,9 @@
 export { amount } from './amount';
+export { api } from './api';
 export { common } from './common';
 export { currencies } from './currencies';
 export { navigation } from './navigation';
+export { push } from './push';
+export { review } from './review';
+export { session } from './session';
+export { signIn } from './signIn';

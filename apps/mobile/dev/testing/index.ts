@@ -1,0 +1,7 @@
+export { act, fireEvent, screen, userEvent, waitFor, within } from '@testing-library/react-native';
+
+export * from './fakeBackend';
+export * from './fakeServices';
+export * from './FakeWebSocket';
+export * from './render';
+export * from './samples';

@@ -1,0 +1,68 @@
+export const SAMPLE_BALANCES = {
+  balances: [
+    { currency: 'USD', amountMinor: 100_00 },
+    { currency: 'EUR', amountMinor: 45_00 },
+  ],
+  total: { currency: 'USD', amountMinor: 150_00 },
+};
+
+export function buildUser(overrides = {}) {
+  return {
+    id: 'user-1',
+    email: 'sam@example.com',
+    handle: 'sam',
+    name: 'Sam Sample',
+    legalName: 'Sam Sample',
+    kycStatus: 'verified',
+    country: 'US',
+    displayCurrency: 'USD',
+    timeZone: 'UTC',
+    locale: 'en-US',
+    pixReady: false,
+    createdAt: '2027-01-01T12:00:00Z',
+    ...overrides,
+  };
+}
+
+/** The preview of a free $50.00 send to Alex. */
+export function buildPreview(overrides = {}) {
+  return {
+    amountMinor: 50_00,
+    currency: 'USD',
+    recipient: { name: 'Alex', verifiedName: 'Alex S.', handle: 'alex' },
+    sourceCurrency: 'USD',
+    feeMinor: 0,
+    totalMinor: 50_00,
+    rate: null,
+    quote: null,
+    balanceAfterMinor: 25_00,
+    refusalCode: null,
+    refusalMessage: null,
+    ...overrides,
+  };
+}
+
+/** A completed $50.00 send to Alex. */
+export function buildTransaction(overrides = {}) {
+  return {
+    id: 'transaction-1',
+    type: 'send',
+    status: 'completed',
+    title: 'Alex',
+    amountMinor: 50_00,
+    currency: 'USD',
+    feeMinor: 0,
+    totalMinor: 50_00,
+    counterAmountMinor: null,
+    counterCurrency: null,
+    rate: null,
+    counterpartyId: 'user-2',
+    note: '',
+    failureReason: '',
+    referenceType: '',
+    referenceId: null,
+    idempotencyKey: null,
+    createdAt: '2027-01-05T12:00:00Z',
+    ...overrides,
+  };
+}

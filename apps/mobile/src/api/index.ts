@@ -1,0 +1,11 @@
+export { ApiProvider } from './ApiProvider';
+export { setApiUrl, setBearerToken, subscribeToTokenRejection } from './client';
+export { useConnectivity, type Connectivity } from './connectivity';
+export { getErrorMessage, setFormErrors, toApiError, type ApiError } from './errors';
+export * from './generated/@tanstack/react-query.gen';
+export * from './generated/sdk.gen';
+export type * from './generated/types.gen';
+export { OfflineBanner } from './OfflineBanner';
+export { QueryState } from './QueryState';
+export { UPLOAD_OPTIONS } from './upload';
+export { useIdempotentMutation } from './useIdempotentMutation';

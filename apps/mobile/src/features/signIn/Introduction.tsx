@@ -1,0 +1,16 @@
+import { StyleSheet, View } from 'react-native';
+
+import { spacing, Text } from '@/ui';
+
+export function Introduction({ title, message }: { title: string; message: string }) {
+  return (
+    <View style={styles.container}>
+      <Text variant="title1" accessibilityRole="header">
+        {title}
+      </Text>
+      <Text color="textSecondary">{message}</Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ container: { gap: spacing.sm } });

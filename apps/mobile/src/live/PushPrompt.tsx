@@ -1,0 +1,21 @@
+import { useTranslation } from '@/i18n';
+import { Banner } from '@/ui';
+
+import { usePushPermission } from './usePushPermission';
+
+/** Offers notifications to a user who has not been asked. Place it where their value is clear. */
+export function PushPrompt() {
+  const { t } = useTranslation();
+  const { permission, requestPermission } = usePushPermission();
+
+  if (permission !== 'undetermined') return null;
+  return (
+    <Banner
+      tone="brand"
+      icon="notifications-outline"
+      title={t('push.promptTitle')}
+      message={t('push.promptMessage')}
+      action={{ label: t('push.promptAction'), onPress: requestPermission }}
+    />
+  );
+}

@@ -1,0 +1,4 @@
+export { PushPrompt } from './PushPrompt';
+export { useLiveUpdates } from './useLiveUpdates';
+export { usePushNotifications } from './usePushNotifications';
+export { usePushPermission } from './usePushPermission';

@@ -1,0 +1,26 @@
+import { useIsFocused } from 'expo-router';
+import { use, useEffect, useEffectEvent, useId } from 'react';
+
+import type { Preview } from '@/api';
+
+import { ReviewContext } from './contexts';
+import type { ReviewRequest } from './types';
+
+type OpenReview = <TPreview extends Preview>(request: ReviewRequest<TPreview>) => void;
+
+/** Returns `openReview`, which takes a money action through Review, the device check and Result. */
+export function useReview(): OpenReview {
+  const actions = use(ReviewContext);
+  if (!actions) throw new Error('useReview requires a ReviewProvider ancestor');
+  const ownerId = useId();
+  const isFocused = useIsFocused();
+
+  const resume = useEffectEvent(() => actions.resume(ownerId));
+  const discard = useEffectEvent(() => actions.discard(ownerId));
+  useEffect(() => {
+    if (isFocused) resume();
+  }, [isFocused]);
+  useEffect(() => () => discard(), []);
+
+  return (request) => actions.open(ownerId, request);
+}

@@ -1,0 +1,50 @@
+import type { Page, TestInfo } from '@playwright/test';
+import path from 'node:path';
+
+import { ROOT_DIRECTORY } from '../../scripts/environment';
+
+export const OUTPUT_DIRECTORY = path.join(ROOT_DIRECTORY, 'screenshots');
+
+// Longer than the longest animation, so that a capture shows its end state.
+const SETTLE_TIME_MS = 600;
+const DEVICES = [
+  { width: 430, height: 932, insets: { top: 59, bottom: 34 } },
+  { width: 320, height: 568, insets: { top: 20, bottom: 0 } },
+];
+const COLOR_SCHEMES = ['light', 'dark'] as const;
+
+const VARIANTS = DEVICES.flatMap((device) =>
+  COLOR_SCHEMES.map((colorScheme) => ({
+    ...device,
+    colorScheme,
+    name: `${colorScheme}-${device.width}`,
+  })),
+).filter(({ name }) => process.env.VARIANTS?.split(',').includes(name) ?? true);
+
+/** Returns a function that saves the current screen in each theme and width. */
+export async function createCapture(
+  page: Page,
+  testInfo: TestInfo,
+): Promise<(name: string) => Promise<void>> {
+  const feature = path.basename(testInfo.file, '.scenes.ts');
+  const devTools = await page.context().newCDPSession(page);
+
+  async function applyVariant({ width, height, insets, colorScheme }: (typeof VARIANTS)[number]) {
+    await page.setViewportSize({ width, height });
+    await page.emulateMedia({ colorScheme });
+    await devTools.send('Emulation.setSafeAreaInsetsOverride', { insets });
+  }
+
+  await applyVariant(VARIANTS[0]);
+
+  return async (name) => {
+    for (const variant of VARIANTS) {
+      await applyVariant(variant);
+      await page.waitForTimeout(SETTLE_TIME_MS);
+      const imagePath = path.join(OUTPUT_DIRECTORY, feature, variant.name, `${name}.png`);
+      await page.screenshot({ path: imagePath });
+      testInfo.annotations.push({ type: 'capture', description: imagePath });
+    }
+    await applyVariant(VARIANTS[0]);
+  };
+}

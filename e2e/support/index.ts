@@ -1,0 +1,6 @@
+export { expect } from '@playwright/test';
+
+export * from './actions';
+export * from './api';
+export * from './browser';
+export { test } from './fixtures';
