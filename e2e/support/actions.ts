@@ -62,3 +62,10 @@ export async function waitUntilCached(page: Page, operationId: string): Promise<
     .poll(() => page.evaluate(() => localStorage.getItem('dito.queryCache')))
     .toContain(operationId);
 }
+
+/** Goes from Welcome to the screen that asks for the emailed code. */
+export async function requestSignInCode(page: Page, email: string): Promise<void> {
+  await page.getByRole('button', { name: 'Continue with email' }).click();
+  await page.getByRole('textbox', { name: 'Email' }).fill(email);
+  await page.getByRole('button', { name: 'Send code' }).click();
+}

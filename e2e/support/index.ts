@@ -4,3 +4,4 @@ export * from './actions';
 export * from './api';
 export * from './browser';
 export { test } from './fixtures';
+export * from './payments';

@@ -1,7 +1,7 @@
 import { useMutation, useQuery } from '@tanstack/react-query';
 import { Redirect, router, useIsFocused } from 'expo-router';
 import { use, useEffect, useEffectEvent } from 'react';
-import { BackHandler, StyleSheet, View } from 'react-native';
+import { BackHandler, Platform, StyleSheet, View } from 'react-native';
 
 import { getTransactionOptions, type Transaction } from '@/api';
 import { useTranslation } from '@/i18n';
@@ -42,7 +42,7 @@ function useBackButton(onPress: () => void): void {
   const handlePress = useEffectEvent(onPress);
 
   useEffect(() => {
-    if (!isFocused) return;
+    if (!isFocused || Platform.OS !== 'android') return;
     const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
       handlePress();
       return true;

@@ -1,0 +1,15 @@
+import type { Page } from '@playwright/test';
+
+import { signIn } from './actions';
+import type { TestUser } from './api';
+
+/** Signs `sender` in and opens Review for a send to their first contact. */
+export async function openSendReview(
+  page: Page,
+  sender: TestUser,
+  { amountMinor = 50_00, currency = 'USD' } = {},
+): Promise<void> {
+  const query = `contactId=${sender.contacts[0].id}&currency=${currency}&amountMinor=${amountMinor}`;
+  await signIn(page, sender, `/send?${query}`);
+  await page.getByRole('button', { name: /^Review/ }).click();
+}
