@@ -29,6 +29,93 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /assistant/messages:
+    get:
+      operationId: listChatMessages
+      parameters:
+      - in: query
+        name: cursor
+        schema:
+          type: string
+          default: ''
+          maxLength: 200
+      tags:
+      - assistant
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ChatMessagePage'
+          description: ''
+        default:
+          description: A refusal or failure
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    post:
+      operationId: createChatMessage
+      tags:
+      - assistant
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/CreateChatMessageRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ChatMessage'
+          description: ''
+        default:
+          description: A refusal or failure
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    delete:
+      operationId: clearChatMessages
+      tags:
+      - assistant
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: A refusal or failure
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /assistant/suggestions:
+    get:
+      operationId: listChatSuggestions
+      tags:
+      - assistant
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ChatSuggestions'
+          description: ''
+        default:
+          description: A refusal or failure
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /auth/code:
     post:
       operationId: sendCode
@@ -886,6 +973,21 @@ paths:
           default: ''
           maxLength: 200
       - in: query
+        name: endDate
+        schema:
+          type: string
+          format: date
+      - in: query
+        name: search
+        schema:
+          type: string
+          maxLength: 100
+      - in: query
+        name: startDate
+        schema:
+          type: string
+          format: date
+      - in: query
         name: status
         schema:
           enum:
@@ -899,20 +1001,22 @@ paths:
       - in: query
         name: type
         schema:
-          enum:
-          - deposit
-          - send
-          - receive
-          - exchange
-          - pix
-          - savings_in
-          - savings_out
-          - interest
-          - withdrawal
-          - refund
-          type: string
-          x-spec-enum-id: be3ae181e24ee301
-          minLength: 1
+          type: array
+          items:
+            enum:
+            - deposit
+            - send
+            - receive
+            - exchange
+            - pix
+            - savings_in
+            - savings_out
+            - interest
+            - withdrawal
+            - refund
+            type: string
+            x-spec-enum-id: be3ae181e24ee301
+          maxItems: 10
       tags:
       - transactions
       security:
@@ -974,7 +1078,7 @@ paths:
           content:
             application/json:
               schema:
-                $ref: '#/components/schemas/Transaction'
+                $ref: '#/components/schemas/TransactionDetail'
           description: ''
         default:
           description: A refusal or failure
@@ -1001,6 +1105,88 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Preview'
+          description: ''
+        default:
+          description: A refusal or failure
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /transactions/statement:
+    get:
+      operationId: getStatement
+      parameters:
+      - in: query
+        name: currency
+        schema:
+          enum:
+          - USD
+          - EUR
+          - GBP
+          - BRL
+          - MXN
+          - CAD
+          - AUD
+          - CHF
+          - JPY
+          type: string
+          x-spec-enum-id: d8cc9be6f6d9d182
+          minLength: 1
+      - in: query
+        name: endDate
+        schema:
+          type: string
+          format: date
+      - in: query
+        name: search
+        schema:
+          type: string
+          maxLength: 100
+      - in: query
+        name: startDate
+        schema:
+          type: string
+          format: date
+      - in: query
+        name: status
+        schema:
+          enum:
+          - pending
+          - completed
+          - failed
+          - cancelled
+          type: string
+          x-spec-enum-id: aa4abb6f2204bbbc
+          minLength: 1
+      - in: query
+        name: type
+        schema:
+          type: array
+          items:
+            enum:
+            - deposit
+            - send
+            - receive
+            - exchange
+            - pix
+            - savings_in
+            - savings_out
+            - interest
+            - withdrawal
+            - refund
+            type: string
+            x-spec-enum-id: be3ae181e24ee301
+          maxItems: 10
+      tags:
+      - transactions
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            text/csv:
+              schema:
+                type: string
           description: ''
         default:
           description: A refusal or failure
@@ -1063,6 +1249,177 @@ components:
       required:
       - balances
       - total
+    ChatAmountRow:
+      type: object
+      description: |-
+        Declares fields in snake_case and exposes them in camelCase.
+
+        `validated_data` keeps snake_case keys. DRF derives `validate_<field>` hooks from the exposed
+        name, so validate a single field with `validators` instead.
+      properties:
+        label:
+          type: string
+        detail:
+          type: string
+        amountMinor:
+          type: integer
+          description: Negative for money that went out.
+        currency:
+          enum:
+          - USD
+          - EUR
+          - GBP
+          - BRL
+          - MXN
+          - CAD
+          - AUD
+          - CHF
+          - JPY
+          type: string
+          x-spec-enum-id: d8cc9be6f6d9d182
+        link:
+          type: string
+          nullable: true
+          description: A route of the app.
+      required:
+      - amountMinor
+      - currency
+      - detail
+      - label
+      - link
+    ChatLink:
+      type: object
+      description: |-
+        Declares fields in snake_case and exposes them in camelCase.
+
+        `validated_data` keeps snake_case keys. DRF derives `validate_<field>` hooks from the exposed
+        name, so validate a single field with `validators` instead.
+      properties:
+        label:
+          type: string
+        path:
+          type: string
+          description: A route of the app.
+      required:
+      - label
+      - path
+    ChatMessage:
+      type: object
+      description: |-
+        Declares fields in snake_case and exposes them in camelCase.
+
+        `validated_data` keeps snake_case keys. DRF derives `validate_<field>` hooks from the exposed
+        name, so validate a single field with `validators` instead.
+      properties:
+        id:
+          type: string
+          format: uuid
+        role:
+          enum:
+          - user
+          - assistant
+          type: string
+          x-spec-enum-id: 2e2e12641bb6632e
+        text:
+          type: string
+        kind:
+          enum:
+          - proposal
+          - clarification
+          - answer
+          - unsupported
+          - null
+          type: string
+          x-spec-enum-id: 3f6ce12733858675
+          nullable: true
+        topic:
+          enum:
+          - balance
+          - transactions
+          - spending
+          - savings_rate
+          - exchange_rate
+          - debts
+          - upcoming
+          - limits
+          - navigation
+          - null
+          type: string
+          x-spec-enum-id: ab8e8941249f5397
+          nullable: true
+        options:
+          type: array
+          items:
+            $ref: '#/components/schemas/ChatOption'
+        rows:
+          type: array
+          items:
+            $ref: '#/components/schemas/ChatAmountRow'
+        link:
+          allOf:
+          - $ref: '#/components/schemas/ChatLink'
+          nullable: true
+        proposal:
+          allOf:
+          - $ref: '#/components/schemas/Proposal'
+          nullable: true
+        createdAt:
+          type: string
+          format: date-time
+      required:
+      - createdAt
+      - id
+      - kind
+      - link
+      - options
+      - proposal
+      - role
+      - rows
+      - text
+      - topic
+    ChatMessagePage:
+      type: object
+      description: |-
+        Declares fields in snake_case and exposes them in camelCase.
+
+        `validated_data` keeps snake_case keys. DRF derives `validate_<field>` hooks from the exposed
+        name, so validate a single field with `validators` instead.
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/ChatMessage'
+        next:
+          type: string
+          nullable: true
+      required:
+      - next
+      - results
+    ChatOption:
+      type: object
+      description: A chip. A tap sends `text` as the user's next message.
+      properties:
+        label:
+          type: string
+        text:
+          type: string
+      required:
+      - label
+      - text
+    ChatSuggestions:
+      type: object
+      description: |-
+        Declares fields in snake_case and exposes them in camelCase.
+
+        `validated_data` keeps snake_case keys. DRF derives `validate_<field>` hooks from the exposed
+        name, so validate a single field with `validators` instead.
+      properties:
+        suggestions:
+          type: array
+          items:
+            $ref: '#/components/schemas/ChatOption'
+      required:
+      - suggestions
     Contact:
       type: object
       description: |-
@@ -1116,6 +1473,24 @@ components:
       required:
       - next
       - results
+    CreateChatMessageRequest:
+      type: object
+      description: |-
+        Declares fields in snake_case and exposes them in camelCase.
+
+        `validated_data` keeps snake_case keys. DRF derives `validate_<field>` hooks from the exposed
+        name, so validate a single field with `validators` instead.
+      properties:
+        idempotencyKey:
+          type: string
+          format: uuid
+        text:
+          type: string
+          minLength: 1
+          maxLength: 1000
+      required:
+      - idempotencyKey
+      - text
     CreateContactRequest:
       type: object
       description: |-
@@ -1995,6 +2370,8 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/ProposalRecipient'
+        details:
+          $ref: '#/components/schemas/ProposalDetails'
         sourceCurrency:
           enum:
           - USD
@@ -2028,11 +2405,15 @@ components:
         expiresAt:
           type: string
           format: date-time
+        expiresInSeconds:
+          type: integer
       required:
       - action
       - amountMinor
       - currency
+      - details
       - expiresAt
+      - expiresInSeconds
       - feeMinor
       - id
       - rate
@@ -2040,6 +2421,89 @@ components:
       - sourceCurrency
       - state
       - totalMinor
+    ProposalDetails:
+      type: object
+      description: The other parameters of the action's own endpoint. Those of other
+        actions are null.
+      properties:
+        note:
+          type: string
+          default: ''
+        fromCurrency:
+          enum:
+          - USD
+          - EUR
+          - GBP
+          - BRL
+          - MXN
+          - CAD
+          - AUD
+          - CHF
+          - JPY
+          - null
+          type: string
+          x-spec-enum-id: d8cc9be6f6d9d182
+          nullable: true
+        toCurrency:
+          enum:
+          - USD
+          - EUR
+          - GBP
+          - BRL
+          - MXN
+          - CAD
+          - AUD
+          - CHF
+          - JPY
+          - null
+          type: string
+          x-spec-enum-id: d8cc9be6f6d9d182
+          nullable: true
+        fixedSide:
+          enum:
+          - from
+          - to
+          - null
+          type: string
+          x-spec-enum-id: 4e173b272122bf72
+          nullable: true
+        tabId:
+          type: string
+          format: uuid
+          nullable: true
+        tabName:
+          type: string
+          nullable: true
+        frequency:
+          enum:
+          - weekly
+          - monthly
+          - null
+          type: string
+          x-spec-enum-id: a4654523283ec9db
+          nullable: true
+        startDate:
+          type: string
+          format: date
+          nullable: true
+        endDate:
+          type: string
+          format: date
+          nullable: true
+        pixParseId:
+          type: string
+          format: uuid
+          nullable: true
+      required:
+      - endDate
+      - fixedSide
+      - frequency
+      - fromCurrency
+      - pixParseId
+      - startDate
+      - tabId
+      - tabName
+      - toCurrency
     ProposalRecipient:
       type: object
       description: |-
@@ -2227,6 +2691,9 @@ components:
           type: integer
         totalMinor:
           type: integer
+        signedTotalMinor:
+          type: integer
+          description: Negative for money out.
         counterAmountMinor:
           type: integer
           nullable: true
@@ -2293,6 +2760,137 @@ components:
       - rate
       - referenceId
       - referenceType
+      - signedTotalMinor
+      - status
+      - title
+      - totalMinor
+      - type
+    TransactionDetail:
+      type: object
+      description: A transaction with its other user, which `context["party"]` provides.
+      properties:
+        id:
+          type: string
+          format: uuid
+        type:
+          enum:
+          - deposit
+          - send
+          - receive
+          - exchange
+          - pix
+          - savings_in
+          - savings_out
+          - interest
+          - withdrawal
+          - refund
+          type: string
+          x-spec-enum-id: be3ae181e24ee301
+        status:
+          enum:
+          - pending
+          - completed
+          - failed
+          - cancelled
+          type: string
+          x-spec-enum-id: aa4abb6f2204bbbc
+        title:
+          type: string
+        amountMinor:
+          type: integer
+        currency:
+          enum:
+          - USD
+          - EUR
+          - GBP
+          - BRL
+          - MXN
+          - CAD
+          - AUD
+          - CHF
+          - JPY
+          type: string
+          x-spec-enum-id: d8cc9be6f6d9d182
+        feeMinor:
+          type: integer
+        totalMinor:
+          type: integer
+        signedTotalMinor:
+          type: integer
+          description: Negative for money out.
+        counterAmountMinor:
+          type: integer
+          nullable: true
+        counterCurrency:
+          enum:
+          - USD
+          - EUR
+          - GBP
+          - BRL
+          - MXN
+          - CAD
+          - AUD
+          - CHF
+          - JPY
+          - null
+          type: string
+          x-spec-enum-id: d8cc9be6f6d9d182
+          nullable: true
+        rate:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,10}(?:\.\d{0,10})?$
+          nullable: true
+        counterpartyId:
+          type: string
+          format: uuid
+          nullable: true
+        note:
+          type: string
+        failureReason:
+          type: string
+        referenceType:
+          enum:
+          - request
+          - tab
+          - recurring
+          - transaction
+          - ''
+          type: string
+          x-spec-enum-id: 84eaf190b7fee793
+        referenceId:
+          type: string
+          format: uuid
+          nullable: true
+        idempotencyKey:
+          type: string
+          format: uuid
+          nullable: true
+        createdAt:
+          type: string
+          format: date-time
+        party:
+          allOf:
+          - $ref: '#/components/schemas/TransactionParty'
+          nullable: true
+          readOnly: true
+      required:
+      - amountMinor
+      - counterAmountMinor
+      - counterCurrency
+      - counterpartyId
+      - createdAt
+      - currency
+      - failureReason
+      - feeMinor
+      - id
+      - idempotencyKey
+      - note
+      - party
+      - rate
+      - referenceId
+      - referenceType
+      - signedTotalMinor
       - status
       - title
       - totalMinor
@@ -2315,6 +2913,23 @@ components:
       required:
       - next
       - results
+    TransactionParty:
+      type: object
+      description: |-
+        Declares fields in snake_case and exposes them in camelCase.
+
+        `validated_data` keeps snake_case keys. DRF derives `validate_<field>` hooks from the exposed
+        name, so validate a single field with `validators` instead.
+      properties:
+        person:
+          $ref: '#/components/schemas/Person'
+        contactId:
+          type: string
+          format: uuid
+          nullable: true
+      required:
+      - contactId
+      - person
     User:
       type: object
       description: |-
