@@ -196,6 +196,74 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /cards:
+    get:
+      operationId: listCards
+      tags:
+      - cards
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/CardList'
+          description: ''
+        default:
+          description: A refusal or failure
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    post:
+      operationId: linkCard
+      tags:
+      - cards
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/LinkCardRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Card'
+          description: ''
+        default:
+          description: A refusal or failure
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /cards/{id}:
+    delete:
+      operationId: removeCard
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - cards
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: A refusal or failure
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /contacts:
     get:
       operationId: listContacts
@@ -360,6 +428,28 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /countries:
+    get:
+      operationId: listCountries
+      tags:
+      - countries
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/Country'
+          description: ''
+        default:
+          description: A refusal or failure
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /currencies:
     get:
       operationId: listCurrencies
@@ -382,6 +472,58 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /deposits:
+    post:
+      operationId: createDeposit
+      tags:
+      - deposits
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/CreateCardPaymentRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Transaction'
+          description: ''
+        default:
+          description: A refusal or failure
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /deposits/preview:
+    post:
+      operationId: previewDeposit
+      tags:
+      - deposits
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/CardPaymentRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Preview'
+          description: ''
+        default:
+          description: A refusal or failure
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /home:
     get:
       operationId: getHome
@@ -395,6 +537,51 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Home'
+          description: ''
+        default:
+          description: A refusal or failure
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /kyc:
+    get:
+      operationId: getVerification
+      tags:
+      - kyc
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Verification'
+          description: ''
+        default:
+          description: A refusal or failure
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    post:
+      operationId: submitIdentity
+      tags:
+      - kyc
+      requestBody:
+        content:
+          multipart/form-data:
+            schema:
+              $ref: '#/components/schemas/SubmitIdentityRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Verification'
           description: ''
         default:
           description: A refusal or failure
@@ -1194,6 +1381,58 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /withdrawals:
+    post:
+      operationId: createWithdrawal
+      tags:
+      - withdrawals
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/CreateCardPaymentRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Transaction'
+          description: ''
+        default:
+          description: A refusal or failure
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /withdrawals/preview:
+    post:
+      operationId: previewWithdrawal
+      tags:
+      - withdrawals
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/CardPaymentRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Preview'
+          description: ''
+        default:
+          description: A refusal or failure
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
 components:
   schemas:
     ActionRequest:
@@ -1249,6 +1488,90 @@ components:
       required:
       - balances
       - total
+    Card:
+      type: object
+      description: |-
+        Declares fields in snake_case and exposes them in camelCase.
+
+        `validated_data` keeps snake_case keys. DRF derives `validate_<field>` hooks from the exposed
+        name, so validate a single field with `validators` instead.
+      properties:
+        id:
+          type: string
+          format: uuid
+        brand:
+          enum:
+          - visa
+          - mastercard
+          - amex
+          - other
+          type: string
+          x-spec-enum-id: 8283d6eeaee2172e
+        lastFour:
+          type: string
+        expiryMonth:
+          type: integer
+        expiryYear:
+          type: integer
+        isExpired:
+          type: boolean
+      required:
+      - brand
+      - expiryMonth
+      - expiryYear
+      - id
+      - isExpired
+      - lastFour
+    CardList:
+      type: object
+      description: |-
+        Declares fields in snake_case and exposes them in camelCase.
+
+        `validated_data` keeps snake_case keys. DRF derives `validate_<field>` hooks from the exposed
+        name, so validate a single field with `validators` instead.
+      properties:
+        cards:
+          type: array
+          items:
+            $ref: '#/components/schemas/Card'
+        isProviderAvailable:
+          type: boolean
+      required:
+      - cards
+      - isProviderAvailable
+    CardPaymentRequest:
+      type: object
+      description: |-
+        Declares fields in snake_case and exposes them in camelCase.
+
+        `validated_data` keeps snake_case keys. DRF derives `validate_<field>` hooks from the exposed
+        name, so validate a single field with `validators` instead.
+      properties:
+        cardId:
+          type: string
+          format: uuid
+        amountMinor:
+          type: integer
+          maximum: 1000000000000
+          minimum: 1
+          format: int64
+        currency:
+          enum:
+          - USD
+          - EUR
+          - GBP
+          - BRL
+          - MXN
+          - CAD
+          - AUD
+          - CHF
+          - JPY
+          type: string
+          x-spec-enum-id: d8cc9be6f6d9d182
+      required:
+      - amountMinor
+      - cardId
+      - currency
     ChatAmountRow:
       type: object
       description: |-
@@ -1473,6 +1796,58 @@ components:
       required:
       - next
       - results
+    Country:
+      type: object
+      description: |-
+        Declares fields in snake_case and exposes them in camelCase.
+
+        `validated_data` keeps snake_case keys. DRF derives `validate_<field>` hooks from the exposed
+        name, so validate a single field with `validators` instead.
+      properties:
+        code:
+          type: string
+        name:
+          type: string
+      required:
+      - code
+      - name
+    CreateCardPaymentRequest:
+      type: object
+      description: |-
+        Declares fields in snake_case and exposes them in camelCase.
+
+        `validated_data` keeps snake_case keys. DRF derives `validate_<field>` hooks from the exposed
+        name, so validate a single field with `validators` instead.
+      properties:
+        idempotencyKey:
+          type: string
+          format: uuid
+        cardId:
+          type: string
+          format: uuid
+        amountMinor:
+          type: integer
+          maximum: 1000000000000
+          minimum: 1
+          format: int64
+        currency:
+          enum:
+          - USD
+          - EUR
+          - GBP
+          - BRL
+          - MXN
+          - CAD
+          - AUD
+          - CHF
+          - JPY
+          type: string
+          x-spec-enum-id: d8cc9be6f6d9d182
+      required:
+      - amountMinor
+      - cardId
+      - currency
+      - idempotencyKey
     CreateChatMessageRequest:
       type: object
       description: |-
@@ -1824,6 +2199,38 @@ components:
       - remainingUsdMinor
       - resetsAt
       - transactionLimitUsdMinor
+    LinkCardRequest:
+      type: object
+      description: |-
+        Declares fields in snake_case and exposes them in camelCase.
+
+        `validated_data` keeps snake_case keys. DRF derives `validate_<field>` hooks from the exposed
+        name, so validate a single field with `validators` instead.
+      properties:
+        idempotencyKey:
+          type: string
+          format: uuid
+        number:
+          type: string
+          minLength: 1
+        expiryMonth:
+          type: integer
+          maximum: 12
+          minimum: 1
+        expiryYear:
+          type: integer
+          maximum: 2099
+          minimum: 2000
+        securityCode:
+          type: string
+          minLength: 1
+          pattern: ^[0-9]{3,4}$
+      required:
+      - expiryMonth
+      - expiryYear
+      - idempotencyKey
+      - number
+      - securityCode
     Money:
       type: object
       description: |-
@@ -2637,6 +3044,76 @@ components:
       required:
       - token
       - user
+    Submission:
+      type: object
+      description: |-
+        Declares fields in snake_case and exposes them in camelCase.
+
+        `validated_data` keeps snake_case keys. DRF derives `validate_<field>` hooks from the exposed
+        name, so validate a single field with `validators` instead.
+      properties:
+        legalName:
+          type: string
+        dateOfBirth:
+          type: string
+          format: date
+        country:
+          type: string
+        state:
+          enum:
+          - checking
+          - in_review
+          - approved
+          - rejected
+          type: string
+          x-spec-enum-id: dfe3435613795369
+        rejectionReason:
+          type: string
+        createdAt:
+          type: string
+          format: date-time
+      required:
+      - country
+      - createdAt
+      - dateOfBirth
+      - legalName
+      - rejectionReason
+      - state
+    SubmitIdentityRequest:
+      type: object
+      description: |-
+        Declares fields in snake_case and exposes them in camelCase.
+
+        `validated_data` keeps snake_case keys. DRF derives `validate_<field>` hooks from the exposed
+        name, so validate a single field with `validators` instead.
+      properties:
+        idempotencyKey:
+          type: string
+          format: uuid
+        legalName:
+          type: string
+          minLength: 1
+          maxLength: 80
+        dateOfBirth:
+          type: string
+          format: date
+        country:
+          type: string
+          minLength: 1
+          description: ISO 3166-1 alpha-2
+        idPhoto:
+          type: string
+          format: binary
+        selfie:
+          type: string
+          format: binary
+      required:
+      - country
+      - dateOfBirth
+      - idPhoto
+      - idempotencyKey
+      - legalName
+      - selfie
     Transaction:
       type: object
       description: |-
@@ -2995,6 +3472,29 @@ components:
       - name
       - pixReady
       - timeZone
+    Verification:
+      type: object
+      description: |-
+        Declares fields in snake_case and exposes them in camelCase.
+
+        `validated_data` keeps snake_case keys. DRF derives `validate_<field>` hooks from the exposed
+        name, so validate a single field with `validators` instead.
+      properties:
+        status:
+          enum:
+          - none
+          - pending
+          - verified
+          - rejected
+          type: string
+          x-spec-enum-id: cd0f8ec1262e0032
+        submission:
+          allOf:
+          - $ref: '#/components/schemas/Submission'
+          nullable: true
+      required:
+      - status
+      - submission
     VerifyCodeRequest:
       type: object
       description: |-

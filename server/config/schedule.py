@@ -7,6 +7,10 @@ BEAT_SCHEDULE: dict[str, dict[str, Any]] = {
         "task": "dito.accounts.tasks.purge_expired_credentials",
         "schedule": 3600,
     },
+    "requeue-automated-checks": {
+        "task": "dito.kyc.tasks.requeue_automated_checks",
+        "schedule": 60,
+    },
     "requeue-pending-pushes": {
         "task": "dito.notifications.tasks.requeue_pending_pushes",
         "schedule": 60,

@@ -14,6 +14,8 @@ urlpatterns = [
     path("", include("dito.accounts.urls")),
     path("", include("dito.notifications.urls")),
     path("", include("dito.fx.urls")),
+    path("", include("dito.kyc.urls")),
+    path("", include("dito.funding.urls")),
     path("", include("dito.contacts.urls")),
     path("", include("dito.proposals.urls")),
     path("", include("dito.assistant.urls")),

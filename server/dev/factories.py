@@ -5,14 +5,20 @@ from collections.abc import Mapping
 from datetime import UTC, datetime
 from decimal import Decimal
 from typing import Any
+from uuid import uuid4
 
 from django.contrib.auth.hashers import make_password
 from django.db import transaction
+from django.utils import timezone
 
+from dev.cards import SampleCard
 from dito.accounts.identifiers import suggest_handle
 from dito.accounts.models import KycStatus, User
 from dito.accounts.sessions import create_session
 from dito.contacts.models import Contact
+from dito.funding.card_services import link_card
+from dito.funding.gateway import CardDetails
+from dito.funding.models import Card
 from dito.fx.models import ExchangeRate
 from dito.ledger.models import Account
 from dito.ledger.services import Line, post_entry
@@ -79,6 +85,11 @@ def create_sample_contact(
     return Contact.objects.create(
         owner=owner, name=name, counterparty=counterparty or create_sample_user(name=name)
     )
+
+
+def create_sample_card(*, user: User, number: str = SampleCard.SUCCEEDS) -> Card:
+    details = CardDetails(number, "123", expiry_month=8, expiry_year=timezone.now().year + 3)
+    return link_card(user=user, idempotency_key=uuid4(), details=details)
 
 
 def create_token(user: User) -> str:

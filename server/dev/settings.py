@@ -10,6 +10,8 @@ DEFAULT_ENVIRONMENT = {
     "REDIS_URL": "redis://localhost:6379/0",
     "DATA_DIRECTORY": str(Path(__file__).resolve().parent.parent / "var"),
     "EMAIL_URL": "dummymail://",
+    "CARD_GATEWAY": "dev.cards.FakeCardGateway",
+    "IDENTITY_VERIFIER": "dev.identity.FakeIdentityVerifier",
     "EMAIL_FROM": "Dito <hello@dito.example>",
     "PUSH_SERVICE": "dev.push.FakePushService",
 }

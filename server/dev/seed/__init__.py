@@ -3,6 +3,7 @@
 from django.db import transaction
 
 from dev.factories import create_sample_rates
+from dev.seed.identity import seed_cards, seed_review_queue
 from dev.seed.people import ESTABLISHED_EMAIL, create_people
 from dev.seed.wallet import seed_wallet_history
 from dito.accounts.models import User
@@ -17,4 +18,6 @@ def seed_sample_users() -> None:
     if User.objects.filter(email=ESTABLISHED_EMAIL).exists():
         return
     people = create_people()
+    seed_cards(people)
+    seed_review_queue()
     seed_wallet_history(people)
