@@ -66,3 +66,33 @@ export function buildTransaction(overrides = {}) {
     ...overrides,
   };
 }
+
+export function buildContact(overrides = {}) {
+  return {
+    id: 'contact-1',
+    name: 'Alex',
+    email: '',
+    userId: 'user-2',
+    handle: 'alex',
+    verifiedName: 'Alex S.',
+    isPayable: true,
+    ...overrides,
+  };
+}
+
+/** A quote of €46.00 for $50.00. */
+export function buildQuote(overrides = {}) {
+  return {
+    id: 'quote-1',
+    fromCurrency: 'USD',
+    toCurrency: 'EUR',
+    fromAmountMinor: 50_00,
+    toAmountMinor: 46_00,
+    feeMinor: 20,
+    totalMinor: 50_20,
+    rate: '0.92',
+    expiresAt: '2027-01-05T12:00:30Z',
+    expiresInSeconds: 30,
+    ...overrides,
+  };
+}

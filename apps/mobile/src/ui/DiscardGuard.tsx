@@ -1,4 +1,4 @@
-import { useNavigation } from 'expo-router';
+import { useIsFocused, useNavigation } from 'expo-router';
 import { usePreventRemove, type NavigationAction } from 'expo-router/react-navigation';
 import { useState } from 'react';
 
@@ -12,10 +12,12 @@ const BACK_ACTION_TYPES = ['GO_BACK', 'POP'];
 export function DiscardGuard({ hasChanges }: { hasChanges: boolean }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  // Result covers a submitted form, and its Done closes both without a question.
+  const isFocused = useIsFocused();
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
   const [isVisible, setIsVisible] = useState(false);
 
-  usePreventRemove(hasChanges, ({ data: { action } }) => {
+  usePreventRemove(hasChanges && isFocused, ({ data: { action } }) => {
     if (BACK_ACTION_TYPES.includes(action.type)) {
       setBlockedAction(action);
       setIsVisible(true);

@@ -12,6 +12,7 @@ export const common = {
   edit: 'Edit',
   loading: 'Loading',
   retry: 'Retry',
+  review: 'Review',
   save: 'Save',
   search: 'Search',
   seeAll: 'See all',

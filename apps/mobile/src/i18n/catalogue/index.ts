@@ -1,9 +1,13 @@
 export { amount } from './amount';
 export { api } from './api';
 export { common } from './common';
+export { contacts } from './contacts';
 export { currencies } from './currencies';
+export { exchange } from './exchange';
 export { navigation } from './navigation';
 export { push } from './push';
+export { requests } from './requests';
 export { review } from './review';
+export { send } from './send';
 export { session } from './session';
 export { signIn } from './signIn';

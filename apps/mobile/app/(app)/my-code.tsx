@@ -1,0 +1,1 @@
+export { MyCodeScreen as default } from '@/features/contacts/MyCodeScreen';

@@ -1,0 +1,1 @@
+export { PayHandleScreen as default } from '@/features/send/PayHandleScreen';

@@ -1,0 +1,3 @@
+export { useLiveQuote } from './queries';
+export { QuoteSummary } from './QuoteSummary';
+export { useExchangeReview } from './useExchangeReview';

@@ -1,0 +1,2 @@
+export { buildNoteRows, NoteField } from './note';
+export { useSendReview } from './useSendReview';

@@ -1,0 +1,11 @@
+export const exchange = {
+  title: 'Exchange',
+  from: 'You exchange',
+  to: 'You get',
+  swap: 'Swap currencies',
+  prompt: 'Enter either amount to see the rate and the fee.',
+  total: 'Total to pay',
+  reviewTitle: 'Exchange money',
+  successTitle: 'Exchanged',
+  toBalance: 'To your {{currency}} balance',
+} as const;
