@@ -30,9 +30,14 @@ export async function createCapture(
   const devTools = await page.context().newCDPSession(page);
 
   async function applyVariant({ width, height, insets, colorScheme }: (typeof VARIANTS)[number]) {
-    await page.setViewportSize({ width, height });
     await page.emulateMedia({ colorScheme });
+    const currentWidth = page.viewportSize()?.width ?? width;
+    if (currentWidth === width) return;
+    // An open sheet repositions only when its own size changes, so the width changes last.
     await devTools.send('Emulation.setSafeAreaInsetsOverride', { insets });
+    await page.setViewportSize({ width: currentWidth, height });
+    await page.waitForTimeout(SETTLE_TIME_MS);
+    await page.setViewportSize({ width, height });
   }
 
   await applyVariant(VARIANTS[0]);

@@ -14,7 +14,6 @@ export function PushPrompt() {
       tone="brand"
       icon="notifications-outline"
       title={t('push.promptTitle')}
-      message={t('push.promptMessage')}
       action={{ label: t('push.promptAction'), onPress: requestPermission }}
     />
   );

@@ -37,6 +37,13 @@ export function ReviewProvider({ children }: PropsWithChildren) {
     router.navigate('/result');
   }
 
+  /** Shows the latest action again, detached from the screen that started it. */
+  function reopenResult() {
+    setReview(null);
+    setIsRemedyFlow(false);
+    showResult();
+  }
+
   const reportOutcome = useEffectEvent(() => {
     // Only an action restored from storage has no review.
     if (status === 'unknown' && !review) showResult();
@@ -46,14 +53,14 @@ export function ReviewProvider({ children }: PropsWithChildren) {
     showToast({
       kind: 'info',
       message: t('review.result.resolved', { amount }),
-      onPress: showResult,
+      onPress: reopenResult,
     });
   });
   useEffect(() => reportOutcome(), [status]);
 
   function open(ownerId: string, request: ReviewRequest) {
     // A second action could repeat the first, so its outcome has to be known before another starts.
-    if (status === 'unknown') return showResult();
+    if (status === 'unknown') return reopenResult();
     setReview({ request, ownerId, idempotencyKey: randomUUID() });
     setIsSheetVisible(true);
   }

@@ -1,6 +1,5 @@
 export const push = {
   channelName: 'Payments and requests',
-  promptTitle: 'Know when money moves',
-  promptMessage: 'Get a notification when you’re paid or someone asks you for money.',
+  promptTitle: 'Know when you’re paid',
   promptAction: 'Turn on notifications',
 } as const;
