@@ -11,6 +11,14 @@ BEAT_SCHEDULE: dict[str, dict[str, Any]] = {
         "task": "dito.kyc.tasks.requeue_automated_checks",
         "schedule": 60,
     },
+    "queue-pix-refund-polls": {
+        "task": "dito.pix.tasks.queue_refund_polls",
+        "schedule": 30,
+    },
+    "purge-unpaid-pix-parses": {
+        "task": "dito.pix.tasks.purge_unpaid_parses",
+        "schedule": 3600,
+    },
     "requeue-pending-pushes": {
         "task": "dito.notifications.tasks.requeue_pending_pushes",
         "schedule": 60,

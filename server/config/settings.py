@@ -35,6 +35,7 @@ INSTALLED_APPS = [
     "dito.proposals",
     "dito.payments",
     "dito.funding",
+    "dito.pix",
     "dito.home",
     "dito.assistant",
 ]
@@ -135,6 +136,7 @@ THROTTLE_RATES = {
     "kyc": (10, 3600),
     "link_card": (20, 3600),
     "lookup": (60, 3600),
+    "pix_lookup": (120, 3600),
     "payment": (120, 60),
     "preview": (300, 60),
     "assistant": (300, 60),

@@ -16,6 +16,7 @@ urlpatterns = [
     path("", include("dito.fx.urls")),
     path("", include("dito.kyc.urls")),
     path("", include("dito.funding.urls")),
+    path("", include("dito.pix.urls")),
     path("", include("dito.contacts.urls")),
     path("", include("dito.proposals.urls")),
     path("", include("dito.assistant.urls")),

@@ -13,6 +13,7 @@ DEFAULT_ENVIRONMENT = {
     "CARD_GATEWAY": "dev.cards.FakeCardGateway",
     "IDENTITY_VERIFIER": "dev.identity.FakeIdentityVerifier",
     "EMAIL_FROM": "Dito <hello@dito.example>",
+    "PIX_GATEWAY": "dev.pix.gateway.FakePixGateway",
     "PUSH_SERVICE": "dev.push.FakePushService",
 }
 for name, value in DEFAULT_ENVIRONMENT.items():
@@ -39,3 +40,5 @@ WHITENOISE_AUTOREFRESH = True
 
 # Every local client shares one address.
 THROTTLE_RATES = {**production.THROTTLE_RATES, "sign_in_per_address": (10_000, 60)}
+# The stand-in has no lookup quota to protect.
+THROTTLE_RATES["pix_lookup"] = (10_000, 60)
