@@ -724,6 +724,241 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /pix:
+    get:
+      operationId: getPixOverview
+      tags:
+      - pix
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PixOverview'
+          description: ''
+        default:
+          description: A refusal or failure
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /pix/keys/detect:
+    post:
+      operationId: detectPixKey
+      tags:
+      - pix
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/DetectPixKeyRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PixKeyCandidates'
+          description: ''
+        default:
+          description: A refusal or failure
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /pix/parse:
+    post:
+      operationId: parsePix
+      tags:
+      - pix
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ParsePixRequest'
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PixParse'
+          description: ''
+        default:
+          description: A refusal or failure
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /pix/parse/{id}:
+    get:
+      operationId: getPixParse
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - pix
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PixParse'
+          description: ''
+        default:
+          description: A refusal or failure
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /pix/payments:
+    post:
+      operationId: createPixPayment
+      tags:
+      - pix
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/CreatePixPaymentRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Transaction'
+          description: ''
+        default:
+          description: A refusal or failure
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /pix/payments/{id}:
+    get:
+      operationId: getPixReceipt
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - pix
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PixReceipt'
+          description: ''
+        default:
+          description: A refusal or failure
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /pix/payments/{id}/note:
+    put:
+      operationId: updatePixNote
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - pix
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/UpdatePixNoteRequest'
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PixReceipt'
+          description: ''
+        default:
+          description: A refusal or failure
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /pix/payments/preview:
+    post:
+      operationId: previewPixPayment
+      tags:
+      - pix
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PreviewPixPaymentRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Preview'
+          description: ''
+        default:
+          description: A refusal or failure
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /pix/setup:
+    post:
+      operationId: completePixSetup
+      tags:
+      - pix
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/CompletePixSetupRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PixSetup'
+          description: ''
+        default:
+          description: A refusal or failure
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /proposals/{id}/cancel:
     post:
       operationId: cancelProposal
@@ -1743,6 +1978,22 @@ components:
             $ref: '#/components/schemas/ChatOption'
       required:
       - suggestions
+    CompletePixSetupRequest:
+      type: object
+      description: |-
+        Declares fields in snake_case and exposes them in camelCase.
+
+        `validated_data` keeps snake_case keys. DRF derives `validate_<field>` hooks from the exposed
+        name, so validate a single field with `validators` instead.
+      properties:
+        idempotencyKey:
+          type: string
+          format: uuid
+        acceptsTerms:
+          type: boolean
+      required:
+      - acceptsTerms
+      - idempotencyKey
     Contact:
       type: object
       description: |-
@@ -1933,6 +2184,45 @@ components:
       - contactId
       - currency
       - idempotencyKey
+    CreatePixPaymentRequest:
+      type: object
+      description: |-
+        Declares fields in snake_case and exposes them in camelCase.
+
+        `validated_data` keeps snake_case keys. DRF derives `validate_<field>` hooks from the exposed
+        name, so validate a single field with `validators` instead.
+      properties:
+        idempotencyKey:
+          type: string
+          format: uuid
+        parseId:
+          type: string
+          format: uuid
+        brlMinor:
+          type: integer
+          maximum: 1000000000000
+          minimum: 1
+          format: int64
+          nullable: true
+          description: Defaults to the code's.
+        allowDuplicate:
+          type: boolean
+          default: false
+        quoteId:
+          type: string
+          format: uuid
+        note:
+          type: string
+          default: ''
+          maxLength: 140
+        proposalId:
+          type: string
+          format: uuid
+          nullable: true
+      required:
+      - idempotencyKey
+      - parseId
+      - quoteId
     CreateQuoteRequest:
       type: object
       description: |-
@@ -2065,6 +2355,18 @@ components:
       - currency
       - feeBps
       - unitsPerUsd
+    DetectPixKeyRequest:
+      type: object
+      description: |-
+        Declares fields in snake_case and exposes them in camelCase.
+
+        `validated_data` keeps snake_case keys. DRF derives `validate_<field>` hooks from the exposed
+        name, so validate a single field with `validators` instead.
+      properties:
+        pixKey:
+          type: string
+      required:
+      - pixKey
     DeviceSession:
       type: object
       description: |-
@@ -2428,6 +2730,31 @@ components:
       - requests
       - savings
       - tabs
+    ParsePixRequest:
+      type: object
+      description: |-
+        Declares fields in snake_case and exposes them in camelCase.
+
+        `validated_data` keeps snake_case keys. DRF derives `validate_<field>` hooks from the exposed
+        name, so validate a single field with `validators` instead.
+      properties:
+        qrPayload:
+          type: string
+          nullable: true
+        pixKey:
+          type: string
+          nullable: true
+        keyType:
+          enum:
+          - cpf
+          - cnpj
+          - phone
+          - email
+          - random
+          - null
+          type: string
+          x-spec-enum-id: 5941b69c548003f2
+          nullable: true
     PatchedNotificationSettingsRequest:
       type: object
       description: Whether each category is enabled. Account notifications cannot
@@ -2532,6 +2859,248 @@ components:
       - handle
       - name
       - verifiedName
+    PixKey:
+      type: object
+      description: |-
+        Declares fields in snake_case and exposes them in camelCase.
+
+        `validated_data` keeps snake_case keys. DRF derives `validate_<field>` hooks from the exposed
+        name, so validate a single field with `validators` instead.
+      properties:
+        pixKey:
+          type: string
+        keyType:
+          enum:
+          - cpf
+          - cnpj
+          - phone
+          - email
+          - random
+          type: string
+          x-spec-enum-id: 5941b69c548003f2
+      required:
+      - keyType
+      - pixKey
+    PixKeyCandidates:
+      type: object
+      description: |-
+        Declares fields in snake_case and exposes them in camelCase.
+
+        `validated_data` keeps snake_case keys. DRF derives `validate_<field>` hooks from the exposed
+        name, so validate a single field with `validators` instead.
+      properties:
+        candidates:
+          type: array
+          items:
+            $ref: '#/components/schemas/PixKey'
+      required:
+      - candidates
+    PixOverview:
+      type: object
+      description: |-
+        Declares fields in snake_case and exposes them in camelCase.
+
+        `validated_data` keeps snake_case keys. DRF derives `validate_<field>` hooks from the exposed
+        name, so validate a single field with `validators` instead.
+      properties:
+        setup:
+          $ref: '#/components/schemas/PixSetup'
+        recentPayees:
+          type: array
+          items:
+            $ref: '#/components/schemas/RecentPixPayee'
+      required:
+      - recentPayees
+      - setup
+    PixParse:
+      type: object
+      description: |-
+        Declares fields in snake_case and exposes them in camelCase.
+
+        `validated_data` keeps snake_case keys. DRF derives `validate_<field>` hooks from the exposed
+        name, so validate a single field with `validators` instead.
+      properties:
+        pixKey:
+          type: string
+        keyType:
+          enum:
+          - cpf
+          - cnpj
+          - phone
+          - email
+          - random
+          type: string
+          x-spec-enum-id: 5941b69c548003f2
+        maskedKey:
+          type: string
+        payeeName:
+          type: string
+        institutionName:
+          type: string
+        id:
+          type: string
+          format: uuid
+        kind:
+          enum:
+          - static
+          - dynamic
+          - key
+          type: string
+          x-spec-enum-id: 9647ce40e82085f6
+        brlMinor:
+          type: integer
+          nullable: true
+        isAmountFixed:
+          type: boolean
+        message:
+          type: string
+      required:
+      - brlMinor
+      - id
+      - institutionName
+      - isAmountFixed
+      - keyType
+      - kind
+      - maskedKey
+      - message
+      - payeeName
+      - pixKey
+    PixPayee:
+      type: object
+      description: |-
+        Declares fields in snake_case and exposes them in camelCase.
+
+        `validated_data` keeps snake_case keys. DRF derives `validate_<field>` hooks from the exposed
+        name, so validate a single field with `validators` instead.
+      properties:
+        pixKey:
+          type: string
+        keyType:
+          enum:
+          - cpf
+          - cnpj
+          - phone
+          - email
+          - random
+          type: string
+          x-spec-enum-id: 5941b69c548003f2
+        maskedKey:
+          type: string
+        payeeName:
+          type: string
+        institutionName:
+          type: string
+      required:
+      - institutionName
+      - keyType
+      - maskedKey
+      - payeeName
+      - pixKey
+    PixReceipt:
+      type: object
+      description: |-
+        Declares fields in snake_case and exposes them in camelCase.
+
+        `validated_data` keeps snake_case keys. DRF derives `validate_<field>` hooks from the exposed
+        name, so validate a single field with `validators` instead.
+      properties:
+        transaction:
+          $ref: '#/components/schemas/Transaction'
+        payee:
+          $ref: '#/components/schemas/PixPayee'
+        payerName:
+          type: string
+        brlMinor:
+          type: integer
+        endToEndId:
+          type: string
+        txid:
+          type: string
+        refunds:
+          type: array
+          items:
+            $ref: '#/components/schemas/PixRefund'
+      required:
+      - brlMinor
+      - endToEndId
+      - payee
+      - payerName
+      - refunds
+      - transaction
+      - txid
+    PixRefund:
+      type: object
+      description: |-
+        Declares fields in snake_case and exposes them in camelCase.
+
+        `validated_data` keeps snake_case keys. DRF derives `validate_<field>` hooks from the exposed
+        name, so validate a single field with `validators` instead.
+      properties:
+        id:
+          type: string
+          format: uuid
+        transactionId:
+          type: string
+          format: uuid
+          nullable: true
+        brlMinor:
+          type: integer
+        usdMinor:
+          type: integer
+        createdAt:
+          type: string
+          format: date-time
+      required:
+      - brlMinor
+      - createdAt
+      - id
+      - transactionId
+      - usdMinor
+    PixSetup:
+      type: object
+      description: |-
+        Declares fields in snake_case and exposes them in camelCase.
+
+        `validated_data` keeps snake_case keys. DRF derives `validate_<field>` hooks from the exposed
+        name, so validate a single field with `validators` instead.
+      properties:
+        isAvailable:
+          type: boolean
+        identity:
+          enum:
+          - locked
+          - required
+          - in_review
+          - rejected
+          - complete
+          type: string
+          x-spec-enum-id: 7490b455fabae1c4
+        paymentSetup:
+          enum:
+          - locked
+          - required
+          - in_review
+          - rejected
+          - complete
+          type: string
+          x-spec-enum-id: 7490b455fabae1c4
+        funds:
+          enum:
+          - locked
+          - required
+          - in_review
+          - rejected
+          - complete
+          type: string
+          x-spec-enum-id: 7490b455fabae1c4
+        usdBalanceMinor:
+          type: integer
+      required:
+      - funds
+      - identity
+      - isAvailable
+      - paymentSetup
+      - usdBalanceMinor
     Preview:
       type: object
       description: The figures of Review. The fee, total and balance are in `sourceCurrency`.
@@ -2635,6 +3204,33 @@ components:
       - amountMinor
       - contactId
       - currency
+    PreviewPixPaymentRequest:
+      type: object
+      description: |-
+        Declares fields in snake_case and exposes them in camelCase.
+
+        `validated_data` keeps snake_case keys. DRF derives `validate_<field>` hooks from the exposed
+        name, so validate a single field with `validators` instead.
+      properties:
+        parseId:
+          type: string
+          format: uuid
+        brlMinor:
+          type: integer
+          maximum: 1000000000000
+          minimum: 1
+          format: int64
+          nullable: true
+          description: Defaults to the code's.
+        allowDuplicate:
+          type: boolean
+          default: false
+        quoteId:
+          type: string
+          format: uuid
+          nullable: true
+      required:
+      - parseId
     PreviewQuote:
       type: object
       description: |-
@@ -2993,6 +3589,25 @@ components:
       - toAmountMinor
       - toCurrency
       - totalMinor
+    RecentPixPayee:
+      type: object
+      description: |-
+        Declares fields in snake_case and exposes them in camelCase.
+
+        `validated_data` keeps snake_case keys. DRF derives `validate_<field>` hooks from the exposed
+        name, so validate a single field with `validators` instead.
+      properties:
+        payee:
+          $ref: '#/components/schemas/PixPayee'
+        lastBrlMinor:
+          type: integer
+        lastPaidAt:
+          type: string
+          format: date-time
+      required:
+      - lastBrlMinor
+      - lastPaidAt
+      - payee
     RegisterPushTokenRequest:
       type: object
       description: |-
@@ -3407,6 +4022,18 @@ components:
       required:
       - contactId
       - person
+    UpdatePixNoteRequest:
+      type: object
+      description: |-
+        Declares fields in snake_case and exposes them in camelCase.
+
+        `validated_data` keeps snake_case keys. DRF derives `validate_<field>` hooks from the exposed
+        name, so validate a single field with `validators` instead.
+      properties:
+        note:
+          type: string
+          default: ''
+          maxLength: 140
     User:
       type: object
       description: |-
