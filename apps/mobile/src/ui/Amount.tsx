@@ -54,7 +54,7 @@ export function Amount({
       : formatSpokenMoney(amountMinor, currency, { signed }),
   } as const;
 
-  if (typography[variant].fontSize <= typography.headline.fontSize) {
+  if (typography[variant].fontSize < typography.title2.fontSize) {
     return (
       <Text {...sharedProps} style={[styles.figures, struck && styles.struck]}>
         {prefix + integer + fraction}

@@ -27,6 +27,7 @@ export * from './goBack';
 export * from './Group';
 export * from './GroupItem';
 export * from './haptics';
+export * from './HorizontalScroll';
 export * from './Icon';
 export * from './IconButton';
 export * from './IconTile';

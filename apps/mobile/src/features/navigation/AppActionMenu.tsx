@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 
 import { useTranslation } from '@/i18n';
+import { useMoneyLock } from '@/session';
 import { ActionMenu } from '@/ui';
 
 const ACTIONS = [
@@ -14,6 +15,7 @@ const ACTIONS = [
 
 export function AppActionMenu() {
   const { t } = useTranslation();
+  const lock = useMoneyLock();
 
   return (
     <ActionMenu
@@ -22,11 +24,14 @@ export function AppActionMenu() {
         subtitle: t('navigation.actions.assistant.subtitle'),
         onPress: () => router.navigate('/assistant'),
       }}
+      notice={lock ? `${lock.title}. ${lock.message}` : undefined}
       items={ACTIONS.map(({ key, href, icon, tone }) => ({
         title: t(`navigation.actions.${key}.title`),
         subtitle: t(`navigation.actions.${key}.subtitle`),
         icon,
         tone,
+        // Recurring opens a list, which stays readable while money actions are locked.
+        disabled: lock !== null && key !== 'recurring',
         onPress: () => router.push(href),
       }))}
     />

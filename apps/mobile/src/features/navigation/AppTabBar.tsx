@@ -1,5 +1,6 @@
 import type { BottomTabBarProps } from 'expo-router/js-tabs';
 
+import { useHome } from '@/features/home/queries';
 import { useTranslation } from '@/i18n';
 import { TabBar, type TabBarItem } from '@/ui';
 
@@ -14,6 +15,8 @@ export const TAB_ROUTES = [
 
 export function AppTabBar({ state, navigation }: BottomTabBarProps) {
   const { t } = useTranslation();
+  const count = useHome().data?.incomingRequestCount ?? 0;
+  const requestBadge = { count, accessibilityLabel: t('navigation.openRequests', { count }) };
 
   const items = TAB_ROUTES.map(({ name, labelKey, icon }): TabBarItem => {
     const index = state.routes.findIndex((route) => route.name === name);
@@ -22,6 +25,7 @@ export function AppTabBar({ state, navigation }: BottomTabBarProps) {
       icon: `${icon}-outline`,
       selectedIcon: icon,
       selected: index === state.index,
+      badge: name === 'activity' && count > 0 ? requestBadge : undefined,
       onPress: () => {
         // `useScrollToTop` listens for this event on the selected tab.
         navigation.emit({

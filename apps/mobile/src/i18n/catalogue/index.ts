@@ -11,3 +11,5 @@ export { review } from './review';
 export { send } from './send';
 export { session } from './session';
 export { signIn } from './signIn';
+export { activity } from './activity';
+export { home } from './home';

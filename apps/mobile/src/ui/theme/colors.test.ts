@@ -4,6 +4,7 @@ import { themes } from './themes';
 const WCAG_AA_TEXT_CONTRAST = 4.5;
 
 const SURFACES = ['canvas', 'sheet', 'card', 'fill'];
+const BANNER_SURFACES = ['brandSubtle', 'positiveSubtle', 'warningSubtle', 'negativeSubtle'];
 const TEXT_COLORS = [
   'textPrimary',
   'textSecondary',
@@ -16,13 +17,10 @@ const TEXT_COLORS = [
 
 const TEXT_PAIRS = [
   ...SURFACES.flatMap((surface) => TEXT_COLORS.map((text) => [text, surface])),
-  ...Object.values(tones).flatMap(({ foreground, background }) => [
-    [foreground, background],
-    ['textSecondary', background],
-  ]),
+  ...Object.values(tones).map(({ foreground, background }) => [foreground, background]),
+  ...BANNER_SURFACES.map((surface) => ['textSecondary', surface]),
   ['textPrimary', 'selectedSegment'],
   ['onBrand', 'brand'],
-  ['onBrand', 'brandControl'],
   ['onBrandSecondary', 'brand'],
   ['onBrandSecondary', 'brandControl'],
   ['tabBarIcon', 'tabBar'],

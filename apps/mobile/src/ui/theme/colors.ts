@@ -85,6 +85,7 @@ export const darkColors: Colors = {
 export const tones = {
   neutral: { foreground: 'textPrimary', background: 'fill' },
   brand: { foreground: 'brandText', background: 'brandSubtle' },
+  onBrand: { foreground: 'onBrand', background: 'brandControl' },
   positive: { foreground: 'positive', background: 'positiveSubtle' },
   negative: { foreground: 'negative', background: 'negativeSubtle' },
   warning: { foreground: 'warning', background: 'warningSubtle' },

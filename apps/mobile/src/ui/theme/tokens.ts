@@ -21,6 +21,7 @@ export const typography = {
   largeTitle: { fontSize: 34, lineHeight: 41, fontWeight: '700', letterSpacing: -0.8 },
   title1: { fontSize: 28, lineHeight: 34, fontWeight: '700', letterSpacing: -0.6 },
   title2: { fontSize: 22, lineHeight: 28, fontWeight: '700', letterSpacing: -0.4 },
+  title3: { fontSize: 20, lineHeight: 25, fontWeight: '700', letterSpacing: -0.4 },
   headline: { fontSize: 17, lineHeight: 22, fontWeight: '600', letterSpacing: -0.2 },
   body: { fontSize: 17, lineHeight: 22, fontWeight: '400', letterSpacing: -0.2 },
   subhead: { fontSize: 15, lineHeight: 20, fontWeight: '400', letterSpacing: -0.1 },

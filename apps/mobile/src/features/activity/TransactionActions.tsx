@@ -1,0 +1,63 @@
+import { router } from 'expo-router';
+import { StyleSheet, View } from 'react-native';
+
+import type { TransactionDetail, TransactionParty } from '@/api';
+import { useTranslation } from '@/i18n';
+import { useMoneyLock } from '@/session';
+import { Button, spacing } from '@/ui';
+
+function getRecipientParams({ contactId, person }: TransactionParty) {
+  return contactId ? { contactId } : { handle: person.handle };
+}
+
+/** A send's form takes the amount and currency that the recipient gets. */
+function getRepeatParams(transaction: TransactionDetail) {
+  return {
+    amountMinor: transaction.counterAmountMinor ?? transaction.amountMinor,
+    currency: transaction.counterCurrency ?? transaction.currency,
+  };
+}
+
+export function TransactionActions({ transaction }: { transaction: TransactionDetail }) {
+  const { t } = useTranslation();
+  const isLocked = useMoneyLock() !== null;
+  const { id, type, status, party, referenceType } = transaction;
+  const isSend = type === 'send';
+  // A settlement already belongs to a tab.
+  const canSplit = (isSend || type === 'pix') && status === 'completed' && referenceType !== 'tab';
+
+  if (party === null && !canSplit) return null;
+  return (
+    <View style={styles.actions}>
+      {party && (
+        <Button
+          label={t(isSend ? 'activity.detail.sendAgain' : 'activity.detail.sendBack')}
+          size="compact"
+          disabled={isLocked}
+          style={styles.action}
+          onPress={() =>
+            router.push({
+              pathname: '/send',
+              params: { ...getRecipientParams(party), ...(isSend && getRepeatParams(transaction)) },
+            })
+          }
+        />
+      )}
+      {canSplit && (
+        <Button
+          label={t('activity.detail.split')}
+          variant="secondary"
+          size="compact"
+          disabled={isLocked}
+          style={styles.action}
+          onPress={() => router.push({ pathname: '/add-expense', params: { transactionId: id } })}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  action: { flexGrow: 1, minWidth: '45%' },
+});

@@ -1,0 +1,169 @@
+import { router, useLocalSearchParams } from 'expo-router';
+import { StyleSheet, View } from 'react-native';
+
+import { QueryState, type TransactionDetail } from '@/api';
+import { useTranslation } from '@/i18n';
+import { useServices } from '@/services';
+import {
+  Amount,
+  Badge,
+  Banner,
+  DetailRow,
+  Group,
+  IconButton,
+  IconTile,
+  ListRow,
+  radius,
+  Screen,
+  Skeleton,
+  SkeletonList,
+  spacing,
+  Text,
+  useToast,
+} from '@/ui';
+
+import {
+  formatReceipt,
+  getAmountFacts,
+  getDisplayedAmounts,
+  getRecordFacts,
+  hasMovedNoMoney,
+  type Fact,
+} from './describeTransaction';
+import { useTransaction } from './queries';
+import { TransactionActions } from './TransactionActions';
+import { TransactionIcon } from './TransactionIcon';
+
+const ICON_SIZE = 64;
+
+const STATUS_BADGES = {
+  completed: { tone: 'positive', icon: 'checkmark-circle' },
+  pending: { tone: 'warning', icon: 'time' },
+  failed: { tone: 'negative', icon: 'close-circle' },
+  cancelled: { tone: 'neutral', icon: 'remove-circle' },
+} as const;
+
+const REFERENCE_LINKS = {
+  request: { path: '/requests', icon: 'arrow-down' },
+  tab: { path: '/tabs', icon: 'people-outline' },
+  recurring: { path: '/recurring', icon: 'repeat' },
+  transaction: { path: '/transactions', icon: 'receipt-outline' },
+} as const;
+
+export function TransactionScreen() {
+  const { t } = useTranslation();
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const { shareService } = useServices();
+  const showToast = useToast();
+  const query = useTransaction(id);
+  const transaction = query.data;
+
+  function shareReceipt(receipt: string) {
+    shareService
+      .shareText(receipt)
+      .catch(() => showToast({ kind: 'error', message: t('activity.detail.shareFailed') }));
+  }
+
+  return (
+    <Screen
+      title={t(transaction ? `activity.types.${transaction.type}` : 'activity.detail.title')}
+      onRefresh={query.refetch}
+      action={
+        transaction && (
+          <IconButton
+            icon="share-outline"
+            accessibilityLabel={t('activity.detail.share')}
+            onPress={() => shareReceipt(formatReceipt(transaction))}
+          />
+        )
+      }
+    >
+      <QueryState query={query} skeleton={<DetailSkeleton />}>
+        {(data) => <TransactionDetails transaction={data} />}
+      </QueryState>
+    </Screen>
+  );
+}
+
+function TransactionDetails({ transaction }: { transaction: TransactionDetail }) {
+  const { t } = useTranslation();
+  const { id, type, status, title, failureReason, referenceType, referenceId } = transaction;
+
+  return (
+    <>
+      <View style={styles.summary}>
+        <TransactionIcon transaction={transaction} size={ICON_SIZE} />
+        <View style={styles.summaryTexts}>
+          <Amount
+            {...getDisplayedAmounts(transaction).primary}
+            variant="display"
+            align="center"
+            signed
+            struck={hasMovedNoMoney(transaction)}
+          />
+          <Text variant="headline" align="center">
+            {title}
+          </Text>
+        </View>
+        <Badge label={t(`activity.statuses.${status}`)} {...STATUS_BADGES[status]} />
+      </View>
+      {status === 'failed' && (
+        <Banner
+          tone="negative"
+          title={t('activity.detail.failedTitle')}
+          message={failureReason || t('activity.detail.failedMessage')}
+        />
+      )}
+      {status === 'pending' && (
+        <Banner icon="time-outline" message={t('activity.detail.pendingMessage')} />
+      )}
+      <TransactionActions transaction={transaction} />
+      <FactGroup facts={getAmountFacts(transaction)} />
+      <FactGroup facts={getRecordFacts(transaction)} />
+      <Group>
+        {type === 'pix' && (
+          <ListRow
+            title={t('activity.detail.pixReceipt')}
+            leading={<IconTile icon="receipt-outline" />}
+            onPress={() => router.push(`/pix/receipt/${id}`)}
+          />
+        )}
+        {referenceType && (
+          <ListRow
+            title={t(`activity.detail.links.${referenceType}`)}
+            leading={<IconTile icon={REFERENCE_LINKS[referenceType].icon} />}
+            onPress={() => router.push(`${REFERENCE_LINKS[referenceType].path}/${referenceId}`)}
+          />
+        )}
+      </Group>
+    </>
+  );
+}
+
+function FactGroup({ facts }: { facts: Fact[] }) {
+  return (
+    <Group>
+      {facts.map((fact) => (
+        <DetailRow key={fact.label} {...fact} />
+      ))}
+    </Group>
+  );
+}
+
+function DetailSkeleton() {
+  return (
+    <>
+      <View style={styles.summary}>
+        <Skeleton width={ICON_SIZE} height={ICON_SIZE} radius={radius.pill} />
+        <Skeleton width={180} height={44} radius={radius.tile} />
+        <Skeleton width={110} />
+      </View>
+      <SkeletonList rowCount={3} />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  summary: { alignItems: 'center', gap: spacing.md },
+  summaryTexts: { alignSelf: 'stretch' },
+});

@@ -1,0 +1,32 @@
+export const home = {
+  greeting: { morning: 'Good morning', afternoon: 'Good afternoon', evening: 'Good evening' },
+  profile: 'Profile',
+  total: 'Total balance',
+  totalUnavailable: 'Not available right now',
+  hideBalances: 'Hide balances',
+  showBalances: 'Show balances',
+  actions: {
+    addFunds: 'Add funds',
+    send: 'Send',
+    request: 'Request',
+    exchange: 'Exchange',
+    withdraw: 'Withdraw',
+    pix: 'Pay in Brazil',
+  },
+  requests: 'Requests for you',
+  balances: 'Balances',
+  addCurrency: 'Add a currency',
+  noBalances: {
+    title: 'Add your first funds',
+    message: 'Top up by card in any of nine currencies, then send, exchange or save.',
+    action: 'Add money',
+  },
+  recentActivity: 'Recent activity',
+  noActivity: { title: 'Nothing here yet', message: 'Payments in and out will show up here.' },
+  currency: {
+    balance: '{{currency}} balance',
+    statementMessage: 'Get all your {{currency}} transactions as a CSV file.',
+    emptyTitle: 'No {{currency}} activity yet',
+    emptyMessage: 'Add funds or exchange from another balance to start using it.',
+  },
+} as const;
