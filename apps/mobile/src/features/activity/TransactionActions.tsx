@@ -6,16 +6,15 @@ import { useTranslation } from '@/i18n';
 import { useMoneyLock } from '@/session';
 import { Button, spacing } from '@/ui';
 
-function getRecipientParams({ contactId, person }: TransactionParty) {
-  return contactId ? { contactId } : { handle: person.handle };
-}
-
-/** A send's form takes the amount and currency that the recipient gets. */
-function getRepeatParams(transaction: TransactionDetail) {
-  return {
+/** For a send, the form is prefilled with the amount and currency that the recipient got. */
+function getSendHref(transaction: TransactionDetail, { contactId, person }: TransactionParty) {
+  const amountParams = transaction.type === 'send' && {
     amountMinor: transaction.counterAmountMinor ?? transaction.amountMinor,
     currency: transaction.counterCurrency ?? transaction.currency,
   };
+  return contactId
+    ? { pathname: '/send', params: { contactId, ...amountParams } }
+    : { pathname: `/pay/${person.handle}`, params: { ...amountParams } };
 }
 
 export function TransactionActions({ transaction }: { transaction: TransactionDetail }) {
@@ -35,12 +34,7 @@ export function TransactionActions({ transaction }: { transaction: TransactionDe
           size="compact"
           disabled={isLocked}
           style={styles.action}
-          onPress={() =>
-            router.push({
-              pathname: '/send',
-              params: { ...getRecipientParams(party), ...(isSend && getRepeatParams(transaction)) },
-            })
-          }
+          onPress={() => router.push(getSendHref(transaction, party))}
         />
       )}
       {canSplit && (

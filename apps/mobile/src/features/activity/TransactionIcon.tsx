@@ -14,7 +14,13 @@ export const TRANSACTION_TILES = {
   refund: { icon: 'return-down-back', tone: 'positive' },
 } satisfies Record<Transaction['type'], { icon: IconName; tone: Tone }>;
 
-export function TransactionIcon({ transaction, size }: { transaction: Transaction; size?: number }) {
+export function TransactionIcon({
+  transaction,
+  size,
+}: {
+  transaction: Transaction;
+  size?: number;
+}) {
   const { type, title } = transaction;
 
   if (type === 'send' || type === 'receive') return <Avatar name={title} size={size} />;

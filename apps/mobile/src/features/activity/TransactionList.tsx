@@ -49,11 +49,17 @@ export function TransactionList({
 
   function renderItem({ item }: { item: DayListItem }) {
     if (item.type === 'day') {
-      return <SectionHeader title={formatDayHeading(item.isoDate)} size="small" style={styles.day} />;
+      return (
+        <SectionHeader title={formatDayHeading(item.isoDate)} size="small" style={styles.day} />
+      );
     }
     return (
       <GroupItem isFirst={item.isFirst} isLast={item.isLast}>
-        <TransactionRow transaction={item.transaction} showDay={false} listCurrency={listCurrency} />
+        <TransactionRow
+          transaction={item.transaction}
+          showDay={false}
+          listCurrency={listCurrency}
+        />
       </GroupItem>
     );
   }

@@ -1,11 +1,4 @@
-import {
-  endOfMonth,
-  isMatch,
-  startOfMonth,
-  startOfYear,
-  subDays,
-  subMonths,
-} from 'date-fns';
+import { endOfMonth, isMatch, startOfMonth, startOfYear, subDays, subMonths } from 'date-fns';
 
 import type { Transaction } from '@/api';
 import { formatIsoDate, isCurrencyCode, type CurrencyCode } from '@/i18n';

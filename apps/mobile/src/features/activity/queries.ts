@@ -28,7 +28,7 @@ export type TransactionFilters = NonNullable<GetStatementData['query']>;
 const STATEMENT_TIMEOUT_MS = 60_000;
 
 const PAGINATION = {
-  initialPageParam: '',
+  initialPageParam: {},
   getNextPageParam: (page: { next: string | null }) => page.next,
 };
 
@@ -64,7 +64,10 @@ function findListedTransaction(queryClient: QueryClient, id: string) {
       updatedAt: state.dataUpdatedAt,
     }));
 
-  return [{ transactions: home?.data?.latestTransactions, updatedAt: home?.dataUpdatedAt }, ...lists]
+  return [
+    { transactions: home?.data?.latestTransactions, updatedAt: home?.dataUpdatedAt },
+    ...lists,
+  ]
     .map(({ transactions, updatedAt }) => ({
       transaction: transactions?.find((transaction) => transaction.id === id),
       updatedAt,
@@ -102,8 +105,8 @@ export function useShareStatement() {
       await shareService.shareFile({
         name: `dito-statement-${formatIsoDate(new Date())}.csv`,
         mimeType: 'text/csv',
-        // Decoding the response removes the byte order mark that Excel needs to read UTF-8.
-        content: `\uFEFF${data}`,
+        // Decoding the response can remove the byte order mark that Excel needs to read UTF-8.
+        content: data.replace(/^\uFEFF?/, '\uFEFF'),
       });
     },
     meta: { invalidate: false },

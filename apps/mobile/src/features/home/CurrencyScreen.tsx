@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { useTransactions } from '@/features/activity/queries';
 import { StatementButton } from '@/features/activity/StatementButton';
 import { TransactionList } from '@/features/activity/TransactionList';
+import { getBalanceMinor } from '@/features/balances';
 import { NotFoundScreen } from '@/features/navigation/NotFoundScreen';
 import { getCurrencyName, isCurrencyCode, useTranslation, type CurrencyCode } from '@/i18n';
 import { Amount, CurrencyFlag, EmptyView, radius, Screen, Skeleton, spacing, Text } from '@/ui';
@@ -22,7 +23,7 @@ function CurrencyBalance({ currency }: { currency: CurrencyCode }) {
   const homeQuery = useHome();
   const transactionsQuery = useTransactions({ currency });
   const balances = homeQuery.data?.balances;
-  const amountMinor = balances?.find((balance) => balance.currency === currency)?.amountMinor ?? 0;
+  const amountMinor = getBalanceMinor(balances ?? [], currency);
   const exchangeSide = amountMinor > 0 ? 'from' : 'to';
 
   const actions = [

@@ -80,7 +80,12 @@ export function QuickActions({ actions, surface }: QuickActionsProps) {
 
 const useStyles = createStyles(({ colors }) => ({
   container: { gap: spacing.md },
-  row: { flexDirection: 'row', flexWrap: 'wrap', rowGap: spacing.md, marginHorizontal: -spacing.md },
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    rowGap: spacing.md,
+    marginHorizontal: -spacing.md,
+  },
   action: { alignItems: 'center', gap: 6 },
   equalWidth: { flex: 1 },
   thirdWidth: { width: '33%' },

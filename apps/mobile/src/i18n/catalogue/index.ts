@@ -1,9 +1,11 @@
+export { activity } from './activity';
 export { amount } from './amount';
 export { api } from './api';
 export { common } from './common';
 export { contacts } from './contacts';
 export { currencies } from './currencies';
 export { exchange } from './exchange';
+export { home } from './home';
 export { navigation } from './navigation';
 export { push } from './push';
 export { requests } from './requests';
@@ -11,5 +13,3 @@ export { review } from './review';
 export { send } from './send';
 export { session } from './session';
 export { signIn } from './signIn';
-export { activity } from './activity';
-export { home } from './home';
