@@ -5,7 +5,12 @@ import { Banner, CountdownRing, spacing, Text } from '@/ui';
 
 const QUOTE_LIFETIME_SECONDS = 30;
 
-export function QuoteCountdown({ remainingSeconds }: { remainingSeconds: number }) {
+interface QuoteCountdownProps {
+  remainingSeconds: number;
+  label?: string;
+}
+
+export function QuoteCountdown({ remainingSeconds, label }: QuoteCountdownProps) {
   const { t } = useTranslation();
 
   if (remainingSeconds === 0) {
@@ -15,7 +20,7 @@ export function QuoteCountdown({ remainingSeconds }: { remainingSeconds: number 
     <View style={styles.row}>
       <CountdownRing remainingSeconds={remainingSeconds} totalSeconds={QUOTE_LIFETIME_SECONDS} />
       <Text variant="subhead" color="textSecondary" style={styles.label}>
-        {t('review.quoteValid')}
+        {label ?? t('review.quoteValid')}
       </Text>
     </View>
   );

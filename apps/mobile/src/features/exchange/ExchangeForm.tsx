@@ -4,7 +4,8 @@ import { StyleSheet, View } from 'react-native';
 import type { CreateQuoteRequest, Money } from '@/api';
 import { getBalanceMinor } from '@/features/balances';
 import { formatAmountText, parseAmount, useTranslation, type CurrencyCode } from '@/i18n';
-import { Button, Card, CurrencyAmountInput, IconButton, Screen, spacing, Text } from '@/ui';
+import { ReviewButton } from '@/review';
+import { Card, CurrencyAmountInput, IconButton, Screen, spacing, Text } from '@/ui';
 
 import { useLiveQuote } from './queries';
 import { QuoteSummary } from './QuoteSummary';
@@ -64,13 +65,7 @@ export function ExchangeForm({ balances, initialPair }: ExchangeFormProps) {
   return (
     <Screen
       title={t('exchange.title')}
-      footer={
-        <Button
-          label={t('common.review')}
-          disabled={!terms}
-          onPress={() => terms && reviewExchange(terms)}
-        />
-      }
+      footer={<ReviewButton disabled={!terms} onPress={() => terms && reviewExchange(terms)} />}
     >
       <View style={styles.amounts}>
         <Card>
@@ -108,5 +103,5 @@ export function ExchangeForm({ balances, initialPair }: ExchangeFormProps) {
 
 const styles = StyleSheet.create({
   amounts: { gap: spacing.xs },
-  swap: { zIndex: 1, alignSelf: 'center', justifyContent: 'center', height: 0 },
+  swap: { zIndex: 1, alignSelf: 'center', marginVertical: -spacing.xl },
 });

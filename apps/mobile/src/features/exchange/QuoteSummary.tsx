@@ -48,7 +48,12 @@ export function QuoteSummary({ quote, deadlineMs, error, refetch }: LiveQuote) {
           value={quote ? formatMoney(quote.totalMinor, quote.fromCurrency) : placeholder}
         />
       </Group>
-      {quote && <QuoteCountdown remainingSeconds={Math.max(1, remainingSeconds)} />}
+      {quote && (
+        <QuoteCountdown
+          label={t('exchange.liveRate')}
+          remainingSeconds={Math.max(1, remainingSeconds)}
+        />
+      )}
     </>
   );
 }

@@ -5,8 +5,9 @@ import type { Contact } from '@/api';
 import { ContactIdentityRow, ContactStep } from '@/features/contacts';
 import { NoteField } from '@/features/send';
 import { isCurrencyCode, parseAmount, useTranslation } from '@/i18n';
+import { ReviewButton } from '@/review';
 import { MoneyGate, useCurrentUser } from '@/session';
-import { Button, CurrencyAmountInput, DiscardGuard, Screen } from '@/ui';
+import { CurrencyAmountInput, DiscardGuard, Screen } from '@/ui';
 
 import { useRequestReview } from './useRequestReview';
 
@@ -39,8 +40,7 @@ function RequestForm({ contact }: { contact: Contact }) {
     <Screen
       title={t('requests.title')}
       footer={
-        <Button
-          label={t('common.review')}
+        <ReviewButton
           disabled={amountMinor === null}
           onPress={() =>
             amountMinor && reviewRequest({ contactId: contact.id, amountMinor, currency, note })

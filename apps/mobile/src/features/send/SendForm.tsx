@@ -11,7 +11,8 @@ import {
 import { ContactIdentityRow, type Identity } from '@/features/contacts';
 import { QuoteSummary, useLiveQuote } from '@/features/exchange';
 import { formatAmountText, parseAmount, useTranslation, type CurrencyCode } from '@/i18n';
-import { Banner, Button, CurrencyAmountInput, DiscardGuard, Screen } from '@/ui';
+import { ReviewButton } from '@/review';
+import { Banner, CurrencyAmountInput, DiscardGuard, Screen } from '@/ui';
 
 import { NoteField } from './note';
 import type { Send } from './useSendReview';
@@ -62,8 +63,7 @@ export function SendForm({ recipient, balances, onSubmit, isSubmitting, error }:
       footer={
         <>
           {error && <Banner tone="negative" message={error} />}
-          <Button
-            label={t('common.review')}
+          <ReviewButton
             disabled={amountMinor === null}
             loading={isSubmitting}
             onPress={() => amountMinor && onSubmit({ amountMinor, currency, sourceCurrency, note })}

@@ -42,7 +42,7 @@ export const contacts = {
   myCode: {
     title: 'My code',
     label: 'QR code for @{{handle}}',
-    message: 'Friends can scan this with their phone’s camera to pay you.',
+    message: 'Friends scan this with their camera to pay you.',
     share: 'Share my link',
     text: 'Pay me on Dito: {{link}}',
   },

@@ -8,7 +8,7 @@ export const requests = {
   successMessage: 'We’ll let you know when {{name}} answers.',
   incoming: '{{name}} asked you to pay',
   outgoing: 'You asked {{name}} to pay',
-  requestedAt: 'Requested',
+  date: 'Date',
   status: { open: 'Waiting', paid: 'Paid', declined: 'Declined', cancelled: 'Cancelled' },
   openTab: 'Open the tab',
   pay: 'Pay · {{amount}}',

@@ -1,0 +1,43 @@
+import { useState, type PropsWithChildren } from 'react';
+
+import type { MoneyRequest } from '@/api';
+import { chooseSourceCurrency, SourceCurrencyRow, useBalances } from '@/features/balances';
+import { formatMoney, useTranslation, type CurrencyCode } from '@/i18n';
+import { ReviewButton } from '@/review';
+import { Screen } from '@/ui';
+
+import { CloseRequestButton } from './CloseRequestButton';
+import { useRequestPaymentReview } from './useRequestPaymentReview';
+
+export function IncomingRequestScreen({
+  request,
+  children,
+}: PropsWithChildren<{ request: MoneyRequest }>) {
+  const { t } = useTranslation();
+  const reviewPayment = useRequestPaymentReview(request);
+  const { data: balances } = useBalances();
+  const [chosenSource, setChosenSource] = useState<CurrencyCode | null>(null);
+  const sourceCurrency = chosenSource ?? chooseSourceCurrency(balances ?? [], request.currency);
+  const amount = formatMoney(request.amountMinor, request.currency);
+
+  return (
+    <Screen
+      title={t('requests.title')}
+      footer={
+        <>
+          <ReviewButton
+            label={t('requests.pay', { amount })}
+            disabled={!balances}
+            onPress={() => reviewPayment(sourceCurrency)}
+          />
+          <CloseRequestButton request={request} action="decline" />
+        </>
+      }
+    >
+      {children}
+      {balances && (
+        <SourceCurrencyRow balances={balances} value={sourceCurrency} onChange={setChosenSource} />
+      )}
+    </Screen>
+  );
+}
