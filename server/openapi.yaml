@@ -1368,6 +1368,761 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /splits:
+    post:
+      operationId: createContactSplit
+      tags:
+      - splits
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/CreateContactSplitRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/TabEntry'
+          description: ''
+        default:
+          description: A refusal or failure
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /splits/preview:
+    post:
+      operationId: previewContactSplit
+      tags:
+      - splits
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PreviewContactSplitRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/SplitPreview'
+          description: ''
+        default:
+          description: A refusal or failure
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /tabs:
+    get:
+      operationId: listTabs
+      parameters:
+      - in: query
+        name: cursor
+        schema:
+          type: string
+          default: ''
+          maxLength: 200
+      tags:
+      - tabs
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/TabList'
+          description: ''
+        default:
+          description: A refusal or failure
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    post:
+      operationId: createTab
+      tags:
+      - tabs
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/CreateTabRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Tab'
+          description: ''
+        default:
+          description: A refusal or failure
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /tabs/{id}:
+    get:
+      operationId: getTab
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - tabs
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Tab'
+          description: ''
+        default:
+          description: A refusal or failure
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /tabs/{id}/entries:
+    get:
+      operationId: listTabEntries
+      parameters:
+      - in: query
+        name: cursor
+        schema:
+          type: string
+          default: ''
+          maxLength: 200
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - tabs
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/TabEntrySummaryPage'
+          description: ''
+        default:
+          description: A refusal or failure
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /tabs/{id}/entries/{entry_id}:
+    get:
+      operationId: getTabEntry
+      parameters:
+      - in: path
+        name: entry_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - tabs
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/TabEntry'
+          description: ''
+        default:
+          description: A refusal or failure
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /tabs/{id}/entries/{entry_id}/delete:
+    post:
+      operationId: deleteTabEntry
+      parameters:
+      - in: path
+        name: entry_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - tabs
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ActionRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/TabEntry'
+          description: ''
+        default:
+          description: A refusal or failure
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /tabs/{id}/entries/{entry_id}/restore:
+    post:
+      operationId: restoreTabEntry
+      parameters:
+      - in: path
+        name: entry_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - tabs
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ActionRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/TabEntry'
+          description: ''
+        default:
+          description: A refusal or failure
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /tabs/{id}/events:
+    get:
+      operationId: listTabEvents
+      parameters:
+      - in: query
+        name: cursor
+        schema:
+          type: string
+          default: ''
+          maxLength: 200
+      - in: query
+        name: entryId
+        schema:
+          type: string
+          format: uuid
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - tabs
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/TabEventPage'
+          description: ''
+        default:
+          description: A refusal or failure
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /tabs/{id}/expenses:
+    post:
+      operationId: createExpense
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - tabs
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/CreateExpenseRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/TabEntry'
+          description: ''
+        default:
+          description: A refusal or failure
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /tabs/{id}/expenses/{expense_id}:
+    put:
+      operationId: updateExpense
+      parameters:
+      - in: path
+        name: expense_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - tabs
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/UpdateExpenseRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/TabEntry'
+          description: ''
+        default:
+          description: A refusal or failure
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /tabs/{id}/expenses/{expense_id}/accept:
+    post:
+      operationId: acceptShare
+      parameters:
+      - in: path
+        name: expense_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - tabs
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ActionRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/TabEntry'
+          description: ''
+        default:
+          description: A refusal or failure
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /tabs/{id}/expenses/{expense_id}/dispute:
+    post:
+      operationId: disputeShare
+      parameters:
+      - in: path
+        name: expense_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - tabs
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/DisputeShareRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/TabEntry'
+          description: ''
+        default:
+          description: A refusal or failure
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /tabs/{id}/expenses/preview:
+    post:
+      operationId: previewExpense
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - tabs
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PreviewExpenseRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/SplitPreview'
+          description: ''
+        default:
+          description: A refusal or failure
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /tabs/{id}/members:
+    post:
+      operationId: addTabMembers
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - tabs
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/AddMembersRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Tab'
+          description: ''
+        default:
+          description: A refusal or failure
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /tabs/{id}/members/{member_id}/remove:
+    post:
+      operationId: removeTabMember
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: member_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - tabs
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ActionRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: A refusal or failure
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /tabs/{id}/plan:
+    get:
+      operationId: getSettlementPlan
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - tabs
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/SettlementPlan'
+          description: ''
+        default:
+          description: A refusal or failure
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /tabs/{id}/rename:
+    post:
+      operationId: renameTab
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - tabs
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/RenameTabRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Tab'
+          description: ''
+        default:
+          description: A refusal or failure
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /tabs/{id}/repayments:
+    post:
+      operationId: recordRepayment
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - tabs
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/RecordRepaymentRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/TabEntry'
+          description: ''
+        default:
+          description: A refusal or failure
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /tabs/{id}/requests:
+    post:
+      operationId: requestSettlement
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - tabs
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ActionRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/SettlementPlan'
+          description: ''
+        default:
+          description: A refusal or failure
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /tabs/{id}/settlements:
+    post:
+      operationId: settleTab
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - tabs
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/SettleTabRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Tab'
+          description: ''
+        default:
+          description: A refusal or failure
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /tabs/{id}/settlements/preview:
+    post:
+      operationId: previewSettlement
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - tabs
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PreviewSettlementRequest'
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/SettlementPreview'
+          description: ''
+        default:
+          description: A refusal or failure
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /transactions:
     get:
       operationId: listTransactions
@@ -1704,6 +2459,26 @@ components:
       required:
       - status
       - transaction
+    AddMembersRequest:
+      type: object
+      description: |-
+        Declares fields in snake_case and exposes them in camelCase.
+
+        `validated_data` keeps snake_case keys. DRF derives `validate_<field>` hooks from the exposed
+        name, so validate a single field with `validators` instead.
+      properties:
+        idempotencyKey:
+          type: string
+          format: uuid
+        contactIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+          maxItems: 100
+      required:
+      - contactIds
+      - idempotencyKey
     BalanceSummary:
       type: object
       description: |-
@@ -2139,6 +2914,117 @@ components:
           maxLength: 254
       required:
       - idempotencyKey
+    CreateContactSplitRequest:
+      type: object
+      description: |-
+        Declares fields in snake_case and exposes them in camelCase.
+
+        `validated_data` keeps snake_case keys. DRF derives `validate_<field>` hooks from the exposed
+        name, so validate a single field with `validators` instead.
+      properties:
+        idempotencyKey:
+          type: string
+          format: uuid
+        contactIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+          maxItems: 100
+        amountMinor:
+          type: integer
+          maximum: 1000000000000
+          minimum: 1
+          format: int64
+        currency:
+          enum:
+          - USD
+          - EUR
+          - GBP
+          - BRL
+          - MXN
+          - CAD
+          - AUD
+          - CHF
+          - JPY
+          type: string
+          x-spec-enum-id: d8cc9be6f6d9d182
+        description:
+          type: string
+          minLength: 1
+          default: Shared expense
+          maxLength: 140
+        proposalId:
+          type: string
+          format: uuid
+          nullable: true
+      required:
+      - amountMinor
+      - contactIds
+      - currency
+      - idempotencyKey
+    CreateExpenseRequest:
+      type: object
+      description: Validates its own fields into one `split_input` value.
+      properties:
+        idempotencyKey:
+          type: string
+          format: uuid
+        amountMinor:
+          type: integer
+          maximum: 1000000000000
+          minimum: 1
+          format: int64
+        currency:
+          enum:
+          - USD
+          - EUR
+          - GBP
+          - BRL
+          - MXN
+          - CAD
+          - AUD
+          - CHF
+          - JPY
+          type: string
+          x-spec-enum-id: d8cc9be6f6d9d182
+        splitMode:
+          enum:
+          - equal
+          - exact
+          - shares
+          type: string
+          x-spec-enum-id: 84eee33b31025337
+        shares:
+          type: array
+          items:
+            $ref: '#/components/schemas/ShareInputRequest'
+          nullable: true
+          description: Without it, every current member takes part.
+          maxItems: 100
+        payerId:
+          type: string
+          format: uuid
+        description:
+          type: string
+          minLength: 1
+          maxLength: 140
+        expectedTabAmountMinor:
+          type: integer
+          maximum: 1000000000000
+          minimum: 1
+          format: int64
+        proposalId:
+          type: string
+          format: uuid
+          nullable: true
+      required:
+      - amountMinor
+      - currency
+      - description
+      - idempotencyKey
+      - payerId
+      - splitMode
     CreateMoneyRequestRequest:
       type: object
       description: |-
@@ -2274,6 +3160,44 @@ components:
       - amountMinor
       - fromCurrency
       - toCurrency
+    CreateTabRequest:
+      type: object
+      description: |-
+        Declares fields in snake_case and exposes them in camelCase.
+
+        `validated_data` keeps snake_case keys. DRF derives `validate_<field>` hooks from the exposed
+        name, so validate a single field with `validators` instead.
+      properties:
+        idempotencyKey:
+          type: string
+          format: uuid
+        name:
+          type: string
+          minLength: 1
+          maxLength: 80
+        currency:
+          enum:
+          - USD
+          - EUR
+          - GBP
+          - BRL
+          - MXN
+          - CAD
+          - AUD
+          - CHF
+          - JPY
+          type: string
+          x-spec-enum-id: d8cc9be6f6d9d182
+        contactIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+          maxItems: 100
+      required:
+      - currency
+      - idempotencyKey
+      - name
     CreateTransactionRequest:
       type: object
       description: A send, whose amount and currency are what the recipient gets,
@@ -2395,6 +3319,77 @@ components:
       - id
       - isCurrent
       - lastUsedAt
+    DisputeShareRequest:
+      type: object
+      description: |-
+        Declares fields in snake_case and exposes them in camelCase.
+
+        `validated_data` keeps snake_case keys. DRF derives `validate_<field>` hooks from the exposed
+        name, so validate a single field with `validators` instead.
+      properties:
+        idempotencyKey:
+          type: string
+          format: uuid
+        reason:
+          type: string
+          default: ''
+          maxLength: 140
+      required:
+      - idempotencyKey
+    EntrySnapshot:
+      type: object
+      description: |-
+        Declares fields in snake_case and exposes them in camelCase.
+
+        `validated_data` keeps snake_case keys. DRF derives `validate_<field>` hooks from the exposed
+        name, so validate a single field with `validators` instead.
+      properties:
+        kind:
+          enum:
+          - expense
+          - payment
+          - cash
+          type: string
+          x-spec-enum-id: 21c4dd0ab1105347
+        description:
+          type: string
+        amountMinor:
+          type: integer
+        currency:
+          enum:
+          - USD
+          - EUR
+          - GBP
+          - BRL
+          - MXN
+          - CAD
+          - AUD
+          - CHF
+          - JPY
+          type: string
+          x-spec-enum-id: d8cc9be6f6d9d182
+        splitMode:
+          enum:
+          - equal
+          - exact
+          - shares
+          type: string
+          x-spec-enum-id: 84eee33b31025337
+        payerId:
+          type: string
+          format: uuid
+        recipientId:
+          type: string
+          format: uuid
+          nullable: true
+      required:
+      - amountMinor
+      - currency
+      - description
+      - kind
+      - payerId
+      - recipientId
+      - splitMode
     Error:
       type: object
       properties:
@@ -2533,6 +3528,35 @@ components:
       - idempotencyKey
       - number
       - securityCode
+    Member:
+      type: object
+      description: A member as the actor of `context["state"]` sees them.
+      properties:
+        id:
+          type: string
+          format: uuid
+        userId:
+          type: string
+          format: uuid
+          nullable: true
+        name:
+          type: string
+          readOnly: true
+        netMinor:
+          type: integer
+        hasLeft:
+          type: boolean
+        canRemove:
+          type: boolean
+          readOnly: true
+          description: Removal also needs a zero net.
+      required:
+      - canRemove
+      - hasLeft
+      - id
+      - name
+      - netMinor
+      - userId
     Money:
       type: object
       description: |-
@@ -2650,6 +3674,40 @@ components:
       required:
       - next
       - results
+    NetSummary:
+      type: object
+      description: |-
+        Declares fields in snake_case and exposes them in camelCase.
+
+        `validated_data` keeps snake_case keys. DRF derives `validate_<field>` hooks from the exposed
+        name, so validate a single field with `validators` instead.
+      properties:
+        currency:
+          enum:
+          - USD
+          - EUR
+          - GBP
+          - BRL
+          - MXN
+          - CAD
+          - AUD
+          - CHF
+          - JPY
+          type: string
+          x-spec-enum-id: d8cc9be6f6d9d182
+        owedMinor:
+          type: integer
+          description: What others owe the user.
+        owingMinor:
+          type: integer
+          description: What the user owes.
+        netMinor:
+          type: integer
+      required:
+      - currency
+      - netMinor
+      - owedMinor
+      - owingMinor
     Notification:
       type: object
       description: |-
@@ -2841,6 +3899,30 @@ components:
           nullable: true
       required:
       - idempotencyKey
+    PaymentPreview:
+      type: object
+      description: |-
+        Declares fields in snake_case and exposes them in camelCase.
+
+        `validated_data` keeps snake_case keys. DRF derives `validate_<field>` hooks from the exposed
+        name, so validate a single field with `validators` instead.
+      properties:
+        memberId:
+          type: string
+          format: uuid
+        recipient:
+          $ref: '#/components/schemas/Person'
+        amountMinor:
+          type: integer
+        quoteId:
+          type: string
+          format: uuid
+          nullable: true
+      required:
+      - amountMinor
+      - memberId
+      - quoteId
+      - recipient
     Person:
       type: object
       description: |-
@@ -3101,6 +4183,40 @@ components:
       - isAvailable
       - paymentSetup
       - usdBalanceMinor
+    PlanStep:
+      type: object
+      description: |-
+        Declares fields in snake_case and exposes them in camelCase.
+
+        `validated_data` keeps snake_case keys. DRF derives `validate_<field>` hooks from the exposed
+        name, so validate a single field with `validators` instead.
+      properties:
+        debtorId:
+          type: string
+          format: uuid
+        creditorId:
+          type: string
+          format: uuid
+        amountMinor:
+          type: integer
+        requestId:
+          type: string
+          format: uuid
+          nullable: true
+        canPay:
+          type: boolean
+        canRequest:
+          type: boolean
+        canRecord:
+          type: boolean
+      required:
+      - amountMinor
+      - canPay
+      - canRecord
+      - canRequest
+      - creditorId
+      - debtorId
+      - requestId
     Preview:
       type: object
       description: The figures of Review. The fee, total and balance are in `sourceCurrency`.
@@ -3171,6 +4287,86 @@ components:
       - refusalMessage
       - sourceCurrency
       - totalMinor
+    PreviewContactSplitRequest:
+      type: object
+      description: |-
+        Declares fields in snake_case and exposes them in camelCase.
+
+        `validated_data` keeps snake_case keys. DRF derives `validate_<field>` hooks from the exposed
+        name, so validate a single field with `validators` instead.
+      properties:
+        contactIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+          maxItems: 100
+        amountMinor:
+          type: integer
+          maximum: 1000000000000
+          minimum: 1
+          format: int64
+        currency:
+          enum:
+          - USD
+          - EUR
+          - GBP
+          - BRL
+          - MXN
+          - CAD
+          - AUD
+          - CHF
+          - JPY
+          type: string
+          x-spec-enum-id: d8cc9be6f6d9d182
+      required:
+      - amountMinor
+      - contactIds
+      - currency
+    PreviewExpenseRequest:
+      type: object
+      description: Validates its own fields into one `split_input` value.
+      properties:
+        amountMinor:
+          type: integer
+          maximum: 1000000000000
+          minimum: 1
+          format: int64
+        currency:
+          enum:
+          - USD
+          - EUR
+          - GBP
+          - BRL
+          - MXN
+          - CAD
+          - AUD
+          - CHF
+          - JPY
+          type: string
+          x-spec-enum-id: d8cc9be6f6d9d182
+        splitMode:
+          enum:
+          - equal
+          - exact
+          - shares
+          type: string
+          x-spec-enum-id: 84eee33b31025337
+        shares:
+          type: array
+          items:
+            $ref: '#/components/schemas/ShareInputRequest'
+          nullable: true
+          description: Without it, every current member takes part.
+          maxItems: 100
+        expenseId:
+          type: string
+          format: uuid
+          description: The expense being edited.
+      required:
+      - amountMinor
+      - currency
+      - splitMode
     PreviewMoneyRequestRequest:
       type: object
       description: |-
@@ -3268,6 +4464,33 @@ components:
           - JPY
           type: string
           x-spec-enum-id: d8cc9be6f6d9d182
+    PreviewSettlementRequest:
+      type: object
+      description: |-
+        Declares fields in snake_case and exposes them in camelCase.
+
+        `validated_data` keeps snake_case keys. DRF derives `validate_<field>` hooks from the exposed
+        name, so validate a single field with `validators` instead.
+      properties:
+        sourceCurrency:
+          enum:
+          - USD
+          - EUR
+          - GBP
+          - BRL
+          - MXN
+          - CAD
+          - AUD
+          - CHF
+          - JPY
+          type: string
+          x-spec-enum-id: d8cc9be6f6d9d182
+        payments:
+          type: array
+          items:
+            $ref: '#/components/schemas/SettlementPaymentRequest'
+          description: Without it, the user's debts in the plan.
+          maxItems: 100
     PreviewTransactionRequest:
       type: object
       description: A send, whose amount and currency are what the recipient gets,
@@ -3608,6 +4831,33 @@ components:
       - lastBrlMinor
       - lastPaidAt
       - payee
+    RecordRepaymentRequest:
+      type: object
+      description: |-
+        Declares fields in snake_case and exposes them in camelCase.
+
+        `validated_data` keeps snake_case keys. DRF derives `validate_<field>` hooks from the exposed
+        name, so validate a single field with `validators` instead.
+      properties:
+        idempotencyKey:
+          type: string
+          format: uuid
+        debtorId:
+          type: string
+          format: uuid
+        creditorId:
+          type: string
+          format: uuid
+        amountMinor:
+          type: integer
+          maximum: 1000000000000
+          minimum: 1
+          format: int64
+      required:
+      - amountMinor
+      - creditorId
+      - debtorId
+      - idempotencyKey
     RegisterPushTokenRequest:
       type: object
       description: |-
@@ -3629,6 +4879,24 @@ components:
       required:
       - platform
       - token
+    RenameTabRequest:
+      type: object
+      description: |-
+        Declares fields in snake_case and exposes them in camelCase.
+
+        `validated_data` keeps snake_case keys. DRF derives `validate_<field>` hooks from the exposed
+        name, so validate a single field with `validators` instead.
+      properties:
+        idempotencyKey:
+          type: string
+          format: uuid
+        name:
+          type: string
+          minLength: 1
+          maxLength: 80
+      required:
+      - idempotencyKey
+      - name
     SendCodeRequest:
       type: object
       description: |-
@@ -3644,6 +4912,252 @@ components:
           maxLength: 254
       required:
       - email
+    SettleTabRequest:
+      type: object
+      description: |-
+        Declares fields in snake_case and exposes them in camelCase.
+
+        `validated_data` keeps snake_case keys. DRF derives `validate_<field>` hooks from the exposed
+        name, so validate a single field with `validators` instead.
+      properties:
+        idempotencyKey:
+          type: string
+          format: uuid
+        payments:
+          type: array
+          items:
+            $ref: '#/components/schemas/SettlementPaymentRequest'
+          description: As previewed.
+          maxItems: 100
+        proposalId:
+          type: string
+          format: uuid
+          nullable: true
+      required:
+      - idempotencyKey
+      - payments
+    SettlementPaymentRequest:
+      type: object
+      description: |-
+        Declares fields in snake_case and exposes them in camelCase.
+
+        `validated_data` keeps snake_case keys. DRF derives `validate_<field>` hooks from the exposed
+        name, so validate a single field with `validators` instead.
+      properties:
+        memberId:
+          type: string
+          format: uuid
+        amountMinor:
+          type: integer
+          maximum: 1000000000000
+          minimum: 1
+          format: int64
+        quoteId:
+          type: string
+          format: uuid
+          nullable: true
+      required:
+      - amountMinor
+      - memberId
+    SettlementPlan:
+      type: object
+      description: |-
+        Declares fields in snake_case and exposes them in camelCase.
+
+        `validated_data` keeps snake_case keys. DRF derives `validate_<field>` hooks from the exposed
+        name, so validate a single field with `validators` instead.
+      properties:
+        currency:
+          enum:
+          - USD
+          - EUR
+          - GBP
+          - BRL
+          - MXN
+          - CAD
+          - AUD
+          - CHF
+          - JPY
+          type: string
+          x-spec-enum-id: d8cc9be6f6d9d182
+        steps:
+          type: array
+          items:
+            $ref: '#/components/schemas/PlanStep'
+        payableMinor:
+          type: integer
+        requestableMinor:
+          type: integer
+      required:
+      - currency
+      - payableMinor
+      - requestableMinor
+      - steps
+    SettlementPreview:
+      type: object
+      description: The sums over `payments`. `recipient` is set only when there is
+        one payment.
+      properties:
+        amountMinor:
+          type: integer
+        currency:
+          enum:
+          - USD
+          - EUR
+          - GBP
+          - BRL
+          - MXN
+          - CAD
+          - AUD
+          - CHF
+          - JPY
+          type: string
+          x-spec-enum-id: d8cc9be6f6d9d182
+        recipient:
+          allOf:
+          - $ref: '#/components/schemas/Person'
+          nullable: true
+        sourceCurrency:
+          enum:
+          - USD
+          - EUR
+          - GBP
+          - BRL
+          - MXN
+          - CAD
+          - AUD
+          - CHF
+          - JPY
+          type: string
+          x-spec-enum-id: d8cc9be6f6d9d182
+        feeMinor:
+          type: integer
+        totalMinor:
+          type: integer
+        rate:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,10}(?:\.\d{0,10})?$
+          nullable: true
+        quote:
+          allOf:
+          - $ref: '#/components/schemas/PreviewQuote'
+          nullable: true
+        balanceAfterMinor:
+          type: integer
+          nullable: true
+        refusalCode:
+          type: string
+          nullable: true
+        refusalMessage:
+          type: string
+          nullable: true
+        payments:
+          type: array
+          items:
+            $ref: '#/components/schemas/PaymentPreview'
+      required:
+      - amountMinor
+      - balanceAfterMinor
+      - currency
+      - feeMinor
+      - payments
+      - quote
+      - rate
+      - recipient
+      - refusalCode
+      - refusalMessage
+      - sourceCurrency
+      - totalMinor
+    Share:
+      type: object
+      description: |-
+        Declares fields in snake_case and exposes them in camelCase.
+
+        `validated_data` keeps snake_case keys. DRF derives `validate_<field>` hooks from the exposed
+        name, so validate a single field with `validators` instead.
+      properties:
+        memberId:
+          type: string
+          format: uuid
+        weight:
+          type: integer
+          description: 1, the number of shares, or the exact amount in the expense's
+            currency.
+        amountMinor:
+          type: integer
+          description: In the tab's currency.
+        isDisputed:
+          type: boolean
+      required:
+      - amountMinor
+      - isDisputed
+      - memberId
+      - weight
+    ShareChange:
+      type: object
+      description: |-
+        Declares fields in snake_case and exposes them in camelCase.
+
+        `validated_data` keeps snake_case keys. DRF derives `validate_<field>` hooks from the exposed
+        name, so validate a single field with `validators` instead.
+      properties:
+        memberId:
+          type: string
+          format: uuid
+        beforeMinor:
+          type: integer
+        afterMinor:
+          type: integer
+      required:
+      - afterMinor
+      - beforeMinor
+      - memberId
+    ShareInputRequest:
+      type: object
+      description: |-
+        Declares fields in snake_case and exposes them in camelCase.
+
+        `validated_data` keeps snake_case keys. DRF derives `validate_<field>` hooks from the exposed
+        name, so validate a single field with `validators` instead.
+      properties:
+        memberId:
+          type: string
+          format: uuid
+        weight:
+          type: integer
+          maximum: 1000
+          minimum: 0
+        amountMinor:
+          type: integer
+          maximum: 1000000000000
+          minimum: 0
+          format: int64
+      required:
+      - memberId
+    SharePreview:
+      type: object
+      description: |-
+        Declares fields in snake_case and exposes them in camelCase.
+
+        `validated_data` keeps snake_case keys. DRF derives `validate_<field>` hooks from the exposed
+        name, so validate a single field with `validators` instead.
+      properties:
+        memberId:
+          type: string
+          format: uuid
+          nullable: true
+        name:
+          type: string
+        isSelf:
+          type: boolean
+        amountMinor:
+          type: integer
+      required:
+      - amountMinor
+      - isSelf
+      - memberId
+      - name
     SignIn:
       type: object
       description: |-
@@ -3659,6 +5173,107 @@ components:
       required:
       - token
       - user
+    SplitPreview:
+      type: object
+      description: Shares are in `tabCurrency`; `unassignedMinor` is in `currency`.
+      properties:
+        amountMinor:
+          type: integer
+        currency:
+          enum:
+          - USD
+          - EUR
+          - GBP
+          - BRL
+          - MXN
+          - CAD
+          - AUD
+          - CHF
+          - JPY
+          type: string
+          x-spec-enum-id: d8cc9be6f6d9d182
+        recipient:
+          allOf:
+          - $ref: '#/components/schemas/Person'
+          nullable: true
+        sourceCurrency:
+          enum:
+          - USD
+          - EUR
+          - GBP
+          - BRL
+          - MXN
+          - CAD
+          - AUD
+          - CHF
+          - JPY
+          type: string
+          x-spec-enum-id: d8cc9be6f6d9d182
+        feeMinor:
+          type: integer
+        totalMinor:
+          type: integer
+        rate:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,10}(?:\.\d{0,10})?$
+          nullable: true
+        quote:
+          allOf:
+          - $ref: '#/components/schemas/PreviewQuote'
+          nullable: true
+        balanceAfterMinor:
+          type: integer
+          nullable: true
+        refusalCode:
+          type: string
+          nullable: true
+        refusalMessage:
+          type: string
+          nullable: true
+        tabCurrency:
+          enum:
+          - USD
+          - EUR
+          - GBP
+          - BRL
+          - MXN
+          - CAD
+          - AUD
+          - CHF
+          - JPY
+          type: string
+          x-spec-enum-id: d8cc9be6f6d9d182
+        tabAmountMinor:
+          type: integer
+        tabRate:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,10}(?:\.\d{0,10})?$
+          nullable: true
+        unassignedMinor:
+          type: integer
+        shares:
+          type: array
+          items:
+            $ref: '#/components/schemas/SharePreview'
+      required:
+      - amountMinor
+      - balanceAfterMinor
+      - currency
+      - feeMinor
+      - quote
+      - rate
+      - recipient
+      - refusalCode
+      - refusalMessage
+      - shares
+      - sourceCurrency
+      - tabAmountMinor
+      - tabCurrency
+      - tabRate
+      - totalMinor
+      - unassignedMinor
     Submission:
       type: object
       description: |-
@@ -3729,6 +5344,382 @@ components:
       - idempotencyKey
       - legalName
       - selfie
+    Tab:
+      type: object
+      description: |-
+        Declares fields in snake_case and exposes them in camelCase.
+
+        `validated_data` keeps snake_case keys. DRF derives `validate_<field>` hooks from the exposed
+        name, so validate a single field with `validators` instead.
+      properties:
+        id:
+          type: string
+          format: uuid
+        name:
+          type: string
+        currency:
+          enum:
+          - USD
+          - EUR
+          - GBP
+          - BRL
+          - MXN
+          - CAD
+          - AUD
+          - CHF
+          - JPY
+          type: string
+          x-spec-enum-id: d8cc9be6f6d9d182
+        spentMinor:
+          type: integer
+        ownMemberId:
+          type: string
+          format: uuid
+        netMinor:
+          type: integer
+        members:
+          type: array
+          items:
+            $ref: '#/components/schemas/Member'
+      required:
+      - currency
+      - id
+      - members
+      - name
+      - netMinor
+      - ownMemberId
+      - spentMinor
+    TabEntry:
+      type: object
+      description: An expense or a repayment, as the actor of `context["state"]` sees
+        it.
+      properties:
+        kind:
+          enum:
+          - expense
+          - payment
+          - cash
+          type: string
+          x-spec-enum-id: 21c4dd0ab1105347
+        description:
+          type: string
+        amountMinor:
+          type: integer
+        currency:
+          enum:
+          - USD
+          - EUR
+          - GBP
+          - BRL
+          - MXN
+          - CAD
+          - AUD
+          - CHF
+          - JPY
+          type: string
+          x-spec-enum-id: d8cc9be6f6d9d182
+        splitMode:
+          enum:
+          - equal
+          - exact
+          - shares
+          type: string
+          x-spec-enum-id: 84eee33b31025337
+        payerId:
+          type: string
+          format: uuid
+        recipientId:
+          type: string
+          format: uuid
+          nullable: true
+        id:
+          type: string
+          format: uuid
+        netMinor:
+          type: integer
+          description: The effect on the user's net.
+        disputedMinor:
+          type: integer
+        createdAt:
+          type: string
+          format: date-time
+        tabId:
+          type: string
+          format: uuid
+        tabAmountMinor:
+          type: integer
+        rate:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,10}(?:\.\d{0,10})?$
+          nullable: true
+        shares:
+          type: array
+          items:
+            $ref: '#/components/schemas/Share'
+          readOnly: true
+        version:
+          type: integer
+        isDeleted:
+          type: boolean
+        canDelete:
+          type: boolean
+          readOnly: true
+      required:
+      - amountMinor
+      - canDelete
+      - createdAt
+      - currency
+      - description
+      - disputedMinor
+      - id
+      - isDeleted
+      - kind
+      - netMinor
+      - payerId
+      - rate
+      - recipientId
+      - shares
+      - splitMode
+      - tabAmountMinor
+      - tabId
+      - version
+    TabEntrySummary:
+      type: object
+      description: |-
+        Declares fields in snake_case and exposes them in camelCase.
+
+        `validated_data` keeps snake_case keys. DRF derives `validate_<field>` hooks from the exposed
+        name, so validate a single field with `validators` instead.
+      properties:
+        kind:
+          enum:
+          - expense
+          - payment
+          - cash
+          type: string
+          x-spec-enum-id: 21c4dd0ab1105347
+        description:
+          type: string
+        amountMinor:
+          type: integer
+        currency:
+          enum:
+          - USD
+          - EUR
+          - GBP
+          - BRL
+          - MXN
+          - CAD
+          - AUD
+          - CHF
+          - JPY
+          type: string
+          x-spec-enum-id: d8cc9be6f6d9d182
+        splitMode:
+          enum:
+          - equal
+          - exact
+          - shares
+          type: string
+          x-spec-enum-id: 84eee33b31025337
+        payerId:
+          type: string
+          format: uuid
+        recipientId:
+          type: string
+          format: uuid
+          nullable: true
+        id:
+          type: string
+          format: uuid
+        netMinor:
+          type: integer
+          description: The effect on the user's net.
+        disputedMinor:
+          type: integer
+        createdAt:
+          type: string
+          format: date-time
+      required:
+      - amountMinor
+      - createdAt
+      - currency
+      - description
+      - disputedMinor
+      - id
+      - kind
+      - netMinor
+      - payerId
+      - recipientId
+      - splitMode
+    TabEntrySummaryPage:
+      type: object
+      description: |-
+        Declares fields in snake_case and exposes them in camelCase.
+
+        `validated_data` keeps snake_case keys. DRF derives `validate_<field>` hooks from the exposed
+        name, so validate a single field with `validators` instead.
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/TabEntrySummary'
+        next:
+          type: string
+          nullable: true
+      required:
+      - next
+      - results
+    TabEvent:
+      type: object
+      description: |-
+        Declares fields in snake_case and exposes them in camelCase.
+
+        `validated_data` keeps snake_case keys. DRF derives `validate_<field>` hooks from the exposed
+        name, so validate a single field with `validators` instead.
+      properties:
+        id:
+          type: string
+          format: uuid
+        kind:
+          enum:
+          - tab_created
+          - tab_renamed
+          - member_added
+          - member_joined
+          - member_left
+          - member_removed
+          - entry_added
+          - entry_edited
+          - entry_deleted
+          - entry_restored
+          - share_disputed
+          - dispute_withdrawn
+          type: string
+          x-spec-enum-id: d0b07fa7fcdb66bd
+        actorId:
+          type: string
+          format: uuid
+        memberId:
+          type: string
+          format: uuid
+          nullable: true
+        entryId:
+          type: string
+          format: uuid
+          nullable: true
+        text:
+          type: string
+        before:
+          allOf:
+          - $ref: '#/components/schemas/EntrySnapshot'
+          nullable: true
+        after:
+          allOf:
+          - $ref: '#/components/schemas/EntrySnapshot'
+          nullable: true
+        shareChanges:
+          type: array
+          items:
+            $ref: '#/components/schemas/ShareChange'
+        createdAt:
+          type: string
+          format: date-time
+      required:
+      - actorId
+      - after
+      - before
+      - createdAt
+      - entryId
+      - id
+      - kind
+      - memberId
+      - shareChanges
+      - text
+    TabEventPage:
+      type: object
+      description: |-
+        Declares fields in snake_case and exposes them in camelCase.
+
+        `validated_data` keeps snake_case keys. DRF derives `validate_<field>` hooks from the exposed
+        name, so validate a single field with `validators` instead.
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/TabEvent'
+        next:
+          type: string
+          nullable: true
+      required:
+      - next
+      - results
+    TabList:
+      type: object
+      description: |-
+        Declares fields in snake_case and exposes them in camelCase.
+
+        `validated_data` keeps snake_case keys. DRF derives `validate_<field>` hooks from the exposed
+        name, so validate a single field with `validators` instead.
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/TabSummary'
+        next:
+          type: string
+          nullable: true
+        summary:
+          allOf:
+          - $ref: '#/components/schemas/NetSummary'
+          nullable: true
+          description: Null when a rate is missing.
+      required:
+      - next
+      - results
+      - summary
+    TabSummary:
+      type: object
+      description: |-
+        Declares fields in snake_case and exposes them in camelCase.
+
+        `validated_data` keeps snake_case keys. DRF derives `validate_<field>` hooks from the exposed
+        name, so validate a single field with `validators` instead.
+      properties:
+        id:
+          type: string
+          format: uuid
+        name:
+          type: string
+        currency:
+          enum:
+          - USD
+          - EUR
+          - GBP
+          - BRL
+          - MXN
+          - CAD
+          - AUD
+          - CHF
+          - JPY
+          type: string
+          x-spec-enum-id: d8cc9be6f6d9d182
+        memberCount:
+          type: integer
+        netMinor:
+          type: integer
+          description: Positive when the user is owed.
+        lastActivityAt:
+          type: string
+          format: date-time
+      required:
+      - currency
+      - id
+      - lastActivityAt
+      - memberCount
+      - name
+      - netMinor
     Transaction:
       type: object
       description: |-
@@ -4022,6 +6013,63 @@ components:
       required:
       - contactId
       - person
+    UpdateExpenseRequest:
+      type: object
+      description: Validates its own fields into one `split_input` value.
+      properties:
+        idempotencyKey:
+          type: string
+          format: uuid
+        amountMinor:
+          type: integer
+          maximum: 1000000000000
+          minimum: 1
+          format: int64
+        currency:
+          enum:
+          - USD
+          - EUR
+          - GBP
+          - BRL
+          - MXN
+          - CAD
+          - AUD
+          - CHF
+          - JPY
+          type: string
+          x-spec-enum-id: d8cc9be6f6d9d182
+        splitMode:
+          enum:
+          - equal
+          - exact
+          - shares
+          type: string
+          x-spec-enum-id: 84eee33b31025337
+        shares:
+          type: array
+          items:
+            $ref: '#/components/schemas/ShareInputRequest'
+          nullable: true
+          description: Without it, every current member takes part.
+          maxItems: 100
+        payerId:
+          type: string
+          format: uuid
+        description:
+          type: string
+          minLength: 1
+          maxLength: 140
+        version:
+          type: integer
+          minimum: 1
+      required:
+      - amountMinor
+      - currency
+      - description
+      - idempotencyKey
+      - payerId
+      - splitMode
+      - version
     UpdatePixNoteRequest:
       type: object
       description: |-

@@ -36,6 +36,7 @@ INSTALLED_APPS = [
     "dito.payments",
     "dito.funding",
     "dito.pix",
+    "dito.tabs",
     "dito.home",
     "dito.assistant",
 ]

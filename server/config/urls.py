@@ -17,6 +17,7 @@ urlpatterns = [
     path("", include("dito.kyc.urls")),
     path("", include("dito.funding.urls")),
     path("", include("dito.pix.urls")),
+    path("", include("dito.tabs.urls")),
     path("", include("dito.contacts.urls")),
     path("", include("dito.proposals.urls")),
     path("", include("dito.assistant.urls")),
