@@ -10,6 +10,8 @@ const MAX_BUNDLE_BYTES = 5_500_000;
 const EXPECTED_IOS_PERMISSIONS = [
   'NSCameraUsageDescription',
   'NSFaceIDUsageDescription',
+  // Added by expo-dev-client, whose build phase removes it from a release build.
+  'NSLocalNetworkUsageDescription',
   'NSMicrophoneUsageDescription',
 ];
 const EXPECTED_ANDROID_PERMISSIONS = [

@@ -34,7 +34,7 @@ async function printSummaryWhenReady(testLogins: string): Promise<void> {
 Dito is running. Press Ctrl-C to stop it.
 
   Browser preview  http://localhost:${previewPort}
-  Metro (phone)    http://${findLanAddress()}:${metroPort}
+  Phone (Metro)    exp://${findLanAddress()}:${metroPort}
   API              http://localhost:${apiPort}
 
 ${testLogins}`);

@@ -1,7 +1,7 @@
-import * as Linking from 'expo-linking';
+import { addEventListener, getLinkingURL } from 'expo-linking';
 import { useCallback, useEffect, useRef } from 'react';
 
-const URL_PREFIX = /^(dito:\/\/\/?|https?:\/\/[^/]+\/?)/;
+const URL_PREFIX = /^(dito:\/\/\/?|https?:\/\/[^/]+\/?|exp:\/\/[^/]+\/--\/)/;
 const IGNORED_PATH = /^\/(welcome|sign-in|result|expo-development-client)?([/?]|$)/;
 
 /** Returns the route of a deep link, or null if it names no screen worth opening later. */
@@ -16,14 +16,14 @@ export function parseDeepLink(url: string | null): string | null {
  * a function that takes it. `isSignedIn` is undefined until the stored token has been read.
  */
 export function useDeferredLink(isSignedIn: boolean | undefined): () => string | null {
-  const link = useRef(parseDeepLink(Linking.getLinkingURL()));
+  const link = useRef(parseDeepLink(getLinkingURL()));
 
   useEffect(() => {
     if (isSignedIn) {
       link.current = null;
       return;
     }
-    const subscription = Linking.addEventListener('url', ({ url }) => {
+    const subscription = addEventListener('url', ({ url }) => {
       link.current = parseDeepLink(url) ?? link.current;
     });
     return () => subscription.remove();
