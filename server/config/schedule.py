@@ -27,6 +27,18 @@ BEAT_SCHEDULE: dict[str, dict[str, Any]] = {
         "task": "dito.payments.tasks.poll_pending_payments",
         "schedule": 10,
     },
+    "enqueue-due-schedules": {
+        "task": "dito.recurring.tasks.enqueue_due_schedules",
+        "schedule": 60,
+    },
+    "enqueue-savings-accruals": {
+        "task": "dito.savings.tasks.enqueue_accruals",
+        "schedule": 600,
+    },
+    "enqueue-rate-announcements": {
+        "task": "dito.savings.tasks.enqueue_rate_announcements",
+        "schedule": 3600,
+    },
     "purge-unused-quotes": {
         "task": "dito.fx.tasks.purge_unused_quotes",
         "schedule": 600,

@@ -37,6 +37,8 @@ INSTALLED_APPS = [
     "dito.funding",
     "dito.pix",
     "dito.tabs",
+    "dito.recurring",
+    "dito.savings",
     "dito.home",
     "dito.assistant",
 ]

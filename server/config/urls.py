@@ -20,6 +20,8 @@ urlpatterns = [
     path("", include("dito.tabs.urls")),
     path("", include("dito.contacts.urls")),
     path("", include("dito.proposals.urls")),
+    path("", include("dito.recurring.urls")),
+    path("", include("dito.savings.urls")),
     path("", include("dito.assistant.urls")),
 ]
 

@@ -2,7 +2,7 @@
 
 import secrets
 from collections.abc import Mapping
-from datetime import UTC, datetime
+from datetime import UTC, date, datetime, timedelta
 from decimal import Decimal
 from typing import Any
 from uuid import uuid4
@@ -23,7 +23,10 @@ from dito.fx.models import ExchangeRate
 from dito.ledger.models import Account
 from dito.ledger.services import Line, post_entry
 from dito.payments.models import Transaction, TransactionStatus, TransactionType
+from dito.savings.models import SAVINGS_CURRENCY, TERMS_VERSION, SavingsAccount, SavingsRate
+from dito.savings.services import post_savings_move
 
+SAMPLE_SAVINGS_RATE_BPS = 500
 # Currency: (units per USD, fee in basis points).
 SAMPLE_RATES = {
     "EUR": ("0.92", 40),
@@ -38,6 +41,13 @@ SAMPLE_RATES = {
 
 
 def create_sample_rates() -> None:
+    SavingsRate.objects.get_or_create(
+        effective_date=date(2020, 1, 1),
+        defaults={
+            "rate_bps": SAMPLE_SAVINGS_RATE_BPS,
+            "created_at": datetime(2020, 1, 1, tzinfo=UTC),
+        },
+    )
     for currency, (units_per_usd, fee_bps) in SAMPLE_RATES.items():
         ExchangeRate.objects.get_or_create(
             currency=currency,
@@ -76,6 +86,22 @@ def fund_wallet(*, user: User, currency: str, amount_minor: int) -> Transaction:
         currency=currency,
         entry_id=post_entry(lines),
     )
+
+
+@transaction.atomic
+def fund_savings(*, user: User, amount_minor: int) -> Transaction:
+    """Accept the terms and deposit new money, whatever the user's eligibility and the limits."""
+    now = timezone.now()
+    SavingsAccount.objects.get_or_create(
+        user=user,
+        defaults={
+            "terms_version": TERMS_VERSION,
+            "terms_accepted_at": now,
+            "accrued_through": now.date() - timedelta(days=1),
+        },
+    )
+    fund_wallet(user=user, currency=SAVINGS_CURRENCY, amount_minor=amount_minor)
+    return post_savings_move(user=user, idempotency_key=uuid4(), savings_change_minor=amount_minor)
 
 
 def create_sample_contact(

@@ -2,12 +2,14 @@ from django.urls import path
 
 from config.urls import handler404, handler500
 from config.urls import urlpatterns as production_urlpatterns
-from dev import views
+from dev import job_views, views
 
 __all__ = ["handler404", "handler500", "urlpatterns"]
 
 urlpatterns = [
     *production_urlpatterns,
     path("dev/users", views.UserListView.as_view()),
+    path("dev/jobs/recurring", job_views.RecurringJobView.as_view()),
+    path("dev/jobs/savings", job_views.SavingsJobView.as_view()),
     path("dev/emails", views.EmailListView.as_view()),
 ]

@@ -10,7 +10,7 @@ from rest_framework.response import Response
 from rest_framework.views import APIView
 
 from dev.email import list_emails
-from dev.factories import create_sample_contact, create_sample_user, create_token
+from dev.factories import create_sample_contact, create_sample_user, create_token, fund_savings
 from dito.accounts.models import KycStatus, User
 from dito.accounts.serializers import EmailField, UserSerializer, validate_time_zone
 from dito.core.serializers import ApiSerializer, NameField, parse_body, parse_query
@@ -30,6 +30,7 @@ class CreateUserSerializer(ApiSerializer):
     savings_eligible = serializers.BooleanField(default=True)
     time_zone = serializers.CharField(default="UTC", validators=[validate_time_zone])
     balances = MoneySerializer(many=True, default=list)
+    savings_minor = serializers.IntegerField(min_value=0, default=0)
     contacts = serializers.ListField(child=NameField(), default=list)
 
 
@@ -39,7 +40,10 @@ class UserListView(DevView):
         fields = parse_body(request, CreateUserSerializer)
         contact_names = fields.pop("contacts")
         balances = {row["currency"]: row["amount_minor"] for row in fields.pop("balances")}
+        savings_minor = fields.pop("savings_minor")
         user = create_sample_user(balances=balances, **fields)
+        if savings_minor:
+            fund_savings(user=user, amount_minor=savings_minor)
         body = {
             "user": UserSerializer(user).data,
             "token": create_token(user),

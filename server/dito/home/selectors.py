@@ -8,9 +8,12 @@ from dito.ledger.selectors import get_balance_minor, get_wallet_balances
 from dito.payments.activity_selectors import list_transactions
 from dito.payments.models import RequestStatus
 from dito.payments.request_selectors import list_money_requests
+from dito.recurring.selectors import list_schedules_needing_attention
+from dito.savings.selectors import get_current_rate_bps
 
 LATEST_TRANSACTION_COUNT = 5
 LATEST_REQUEST_COUNT = 3
+FAILED_SCHEDULE_COUNT = 3
 
 
 def get_balance_summary(*, user: User) -> dict[str, Any]:
@@ -27,6 +30,7 @@ def get_balance_summary(*, user: User) -> dict[str, Any]:
             {"currency": currency, "amount_minor": amount_minor}
             for currency, amount_minor in balances.items()
         ],
+        "savings_minor": savings_minor,
         "total": None if total_minor is None else total,
     }
 
@@ -37,6 +41,8 @@ def get_home(*, user: User) -> dict[str, Any]:
     return {
         **get_balance_summary(user=user),
         "user": user,
+        "savings_rate_bps": get_current_rate_bps(),
+        "failed_schedules": list_schedules_needing_attention(user=user)[:FAILED_SCHEDULE_COUNT],
         "latest_transactions": transactions[:LATEST_TRANSACTION_COUNT],
         "incoming_requests": requests.order_by("-created_at")[:LATEST_REQUEST_COUNT],
         "incoming_request_count": requests.count(),

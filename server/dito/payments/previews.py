@@ -67,7 +67,7 @@ def preview_send(
     source_currency: str | None = None,
     quote_id: UUID | None = None,
 ) -> Preview:
-    recipient, refusal = _find_recipient(user, contact_id)
+    recipient, refusal = find_recipient(user, contact_id)
     price = quote_price(
         user=user,
         amount_minor=amount_minor,
@@ -86,14 +86,14 @@ def preview_exchange(*, user: User, quote_id: UUID) -> Preview:
 def preview_money_request(
     *, user: User, contact_id: UUID, amount_minor: int, currency: str
 ) -> Preview:
-    payer, refusal = _find_recipient(user, contact_id)
+    payer, refusal = find_recipient(user, contact_id)
     refusal = refusal or find_refusal(
         lambda: check_transaction_limit(amount_minor=amount_minor, currency=currency)
     )
     return Preview(Price(amount_minor, currency), payer, refusal=refusal)
 
 
-def _find_recipient(user: User, contact_id: UUID) -> tuple[Person | None, RefusalError | None]:
+def find_recipient(user: User, contact_id: UUID) -> tuple[Person | None, RefusalError | None]:
     try:
         return get_recipient(get_contact(user=user, contact_id=contact_id)), None
     except RefusalError as refusal:

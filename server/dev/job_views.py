@@ -1,0 +1,33 @@
+"""Routes that run a periodic job for one user, as of a given instant."""
+
+from django.utils import timezone
+from rest_framework import serializers
+from rest_framework.request import Request
+from rest_framework.response import Response
+
+from dev.views import DevView
+from dito.core.serializers import ApiSerializer, parse_body
+from dito.recurring.runs import run_schedules
+from dito.recurring.selectors import list_due_schedules
+from dito.savings.accrual import accrue_interest
+
+
+class JobSerializer(ApiSerializer):
+    user_id = serializers.UUIDField()
+    now = serializers.DateTimeField(default=timezone.now)
+
+
+class RecurringJobView(DevView):
+    def post(self, request: Request) -> Response:
+        job = parse_body(request, JobSerializer)
+        schedules = list_due_schedules(now=job["now"]).filter(user_id=job["user_id"])
+        schedule_ids = schedules.order_by("created_at").values_list("id", flat=True)
+        run_schedules(schedule_ids=schedule_ids, now=job["now"])
+        return Response({})
+
+
+class SavingsJobView(DevView):
+    def post(self, request: Request) -> Response:
+        job = parse_body(request, JobSerializer)
+        accrue_interest(user_ids=[job["user_id"]], today=job["now"].date())
+        return Response({})
