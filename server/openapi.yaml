@@ -1034,6 +1034,318 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /recurring:
+    get:
+      operationId: listSchedules
+      tags:
+      - recurring
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ScheduleList'
+          description: ''
+        default:
+          description: A refusal or failure
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    post:
+      operationId: createSchedule
+      tags:
+      - recurring
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/CreateScheduleRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Schedule'
+          description: ''
+        default:
+          description: A refusal or failure
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /recurring/{id}:
+    get:
+      operationId: getSchedule
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - recurring
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Schedule'
+          description: ''
+        default:
+          description: A refusal or failure
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    delete:
+      operationId: deleteSchedule
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - recurring
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: A refusal or failure
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /recurring/{id}/dismiss:
+    post:
+      operationId: dismissScheduleFailure
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - recurring
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ActionRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Schedule'
+          description: ''
+        default:
+          description: A refusal or failure
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /recurring/{id}/pause:
+    post:
+      operationId: pauseSchedule
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - recurring
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ActionRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Schedule'
+          description: ''
+        default:
+          description: A refusal or failure
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /recurring/{id}/resume:
+    post:
+      operationId: resumeSchedule
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - recurring
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ActionRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Schedule'
+          description: ''
+        default:
+          description: A refusal or failure
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /recurring/{id}/retry:
+    post:
+      operationId: retrySchedule
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - recurring
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ActionRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Transaction'
+          description: ''
+        default:
+          description: A refusal or failure
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /recurring/{id}/retry/preview:
+    post:
+      operationId: previewScheduleRetry
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - recurring
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Preview'
+          description: ''
+        default:
+          description: A refusal or failure
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /recurring/{id}/runs:
+    get:
+      operationId: listScheduleRuns
+      parameters:
+      - in: query
+        name: cursor
+        schema:
+          type: string
+          default: ''
+          maxLength: 200
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - recurring
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ScheduleRunPage'
+          description: ''
+        default:
+          description: A refusal or failure
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /recurring/preview:
+    post:
+      operationId: previewSchedule
+      tags:
+      - recurring
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PreviewScheduleRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Preview'
+          description: ''
+        default:
+          description: A refusal or failure
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /requests:
     get:
       operationId: listRequests
@@ -1316,6 +1628,188 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Preview'
+          description: ''
+        default:
+          description: A refusal or failure
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /savings:
+    get:
+      operationId: getSavings
+      tags:
+      - savings
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Savings'
+          description: ''
+        default:
+          description: A refusal or failure
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /savings/deposits:
+    post:
+      operationId: createSavingsDeposit
+      tags:
+      - savings
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/CreateSavingsMoveRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Transaction'
+          description: ''
+        default:
+          description: A refusal or failure
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /savings/deposits/preview:
+    post:
+      operationId: previewSavingsDeposit
+      tags:
+      - savings
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PreviewSavingsMoveRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/SavingsPreview'
+          description: ''
+        default:
+          description: A refusal or failure
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /savings/history:
+    get:
+      operationId: getSavingsHistory
+      parameters:
+      - in: query
+        name: period
+        schema:
+          enum:
+          - month
+          - quarter
+          - year
+          type: string
+          x-spec-enum-id: df0985230f19eef0
+          default: month
+          minLength: 1
+      tags:
+      - savings
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/SavingsHistory'
+          description: ''
+        default:
+          description: A refusal or failure
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /savings/terms/accept:
+    post:
+      operationId: acceptSavingsTerms
+      tags:
+      - savings
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ActionRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Savings'
+          description: ''
+        default:
+          description: A refusal or failure
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /savings/withdrawals:
+    post:
+      operationId: createSavingsWithdrawal
+      tags:
+      - savings
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/CreateSavingsMoveRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Transaction'
+          description: ''
+        default:
+          description: A refusal or failure
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /savings/withdrawals/preview:
+    post:
+      operationId: previewSavingsWithdrawal
+      tags:
+      - savings
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PreviewSavingsMoveRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/SavingsPreview'
           description: ''
         default:
           description: A refusal or failure
@@ -2479,6 +2973,22 @@ components:
       required:
       - contactIds
       - idempotencyKey
+    BalancePoint:
+      type: object
+      description: |-
+        Declares fields in snake_case and exposes them in camelCase.
+
+        `validated_data` keeps snake_case keys. DRF derives `validate_<field>` hooks from the exposed
+        name, so validate a single field with `validators` instead.
+      properties:
+        date:
+          type: string
+          format: date
+        balanceMinor:
+          type: integer
+      required:
+      - balanceMinor
+      - date
     BalanceSummary:
       type: object
       description: |-
@@ -3160,6 +3670,89 @@ components:
       - amountMinor
       - fromCurrency
       - toCurrency
+    CreateSavingsMoveRequest:
+      type: object
+      description: |-
+        Declares fields in snake_case and exposes them in camelCase.
+
+        `validated_data` keeps snake_case keys. DRF derives `validate_<field>` hooks from the exposed
+        name, so validate a single field with `validators` instead.
+      properties:
+        idempotencyKey:
+          type: string
+          format: uuid
+        amountMinor:
+          type: integer
+          maximum: 1000000000000
+          minimum: 1
+          format: int64
+        proposalId:
+          type: string
+          format: uuid
+          nullable: true
+      required:
+      - amountMinor
+      - idempotencyKey
+    CreateScheduleRequest:
+      type: object
+      description: |-
+        Declares fields in snake_case and exposes them in camelCase.
+
+        `validated_data` keeps snake_case keys. DRF derives `validate_<field>` hooks from the exposed
+        name, so validate a single field with `validators` instead.
+      properties:
+        idempotencyKey:
+          type: string
+          format: uuid
+        contactId:
+          type: string
+          format: uuid
+        amountMinor:
+          type: integer
+          maximum: 1000000000000
+          minimum: 1
+          format: int64
+        currency:
+          enum:
+          - USD
+          - EUR
+          - GBP
+          - BRL
+          - MXN
+          - CAD
+          - AUD
+          - CHF
+          - JPY
+          type: string
+          x-spec-enum-id: d8cc9be6f6d9d182
+        frequency:
+          enum:
+          - weekly
+          - monthly
+          type: string
+          x-spec-enum-id: 1e9f8e24d555225e
+        startDate:
+          type: string
+          format: date
+        endDate:
+          type: string
+          format: date
+          nullable: true
+        note:
+          type: string
+          default: ''
+          maxLength: 140
+        proposalId:
+          type: string
+          format: uuid
+          nullable: true
+      required:
+      - amountMinor
+      - contactId
+      - currency
+      - frequency
+      - idempotencyKey
+      - startDate
     CreateTabRequest:
       type: object
       description: |-
@@ -3457,6 +4050,15 @@ components:
           nullable: true
         user:
           $ref: '#/components/schemas/User'
+        savingsMinor:
+          type: integer
+          description: In USD.
+        savingsRateBps:
+          type: integer
+        failedSchedules:
+          type: array
+          items:
+            $ref: '#/components/schemas/Schedule'
         latestTransactions:
           type: array
           items:
@@ -3469,9 +4071,12 @@ components:
           type: integer
       required:
       - balances
+      - failedSchedules
       - incomingRequestCount
       - incomingRequests
       - latestTransactions
+      - savingsMinor
+      - savingsRateBps
       - total
       - user
     Limits:
@@ -4464,6 +5069,69 @@ components:
           - JPY
           type: string
           x-spec-enum-id: d8cc9be6f6d9d182
+    PreviewSavingsMoveRequest:
+      type: object
+      description: |-
+        Declares fields in snake_case and exposes them in camelCase.
+
+        `validated_data` keeps snake_case keys. DRF derives `validate_<field>` hooks from the exposed
+        name, so validate a single field with `validators` instead.
+      properties:
+        amountMinor:
+          type: integer
+          maximum: 1000000000000
+          minimum: 1
+          format: int64
+      required:
+      - amountMinor
+    PreviewScheduleRequest:
+      type: object
+      description: |-
+        Declares fields in snake_case and exposes them in camelCase.
+
+        `validated_data` keeps snake_case keys. DRF derives `validate_<field>` hooks from the exposed
+        name, so validate a single field with `validators` instead.
+      properties:
+        contactId:
+          type: string
+          format: uuid
+        amountMinor:
+          type: integer
+          maximum: 1000000000000
+          minimum: 1
+          format: int64
+        currency:
+          enum:
+          - USD
+          - EUR
+          - GBP
+          - BRL
+          - MXN
+          - CAD
+          - AUD
+          - CHF
+          - JPY
+          type: string
+          x-spec-enum-id: d8cc9be6f6d9d182
+        frequency:
+          enum:
+          - weekly
+          - monthly
+          type: string
+          x-spec-enum-id: 1e9f8e24d555225e
+        startDate:
+          type: string
+          format: date
+        endDate:
+          type: string
+          format: date
+          nullable: true
+      required:
+      - amountMinor
+      - contactId
+      - currency
+      - frequency
+      - startDate
     PreviewSettlementRequest:
       type: object
       description: |-
@@ -4812,6 +5480,22 @@ components:
       - toAmountMinor
       - toCurrency
       - totalMinor
+    RateChange:
+      type: object
+      description: |-
+        Declares fields in snake_case and exposes them in camelCase.
+
+        `validated_data` keeps snake_case keys. DRF derives `validate_<field>` hooks from the exposed
+        name, so validate a single field with `validators` instead.
+      properties:
+        rateBps:
+          type: integer
+        effectiveDate:
+          type: string
+          format: date
+      required:
+      - effectiveDate
+      - rateBps
     RecentPixPayee:
       type: object
       description: |-
@@ -4897,6 +5581,294 @@ components:
       required:
       - idempotencyKey
       - name
+    Savings:
+      type: object
+      description: Amounts are in USD.
+      properties:
+        balanceMinor:
+          type: integer
+        currentRateBps:
+          type: integer
+        rateChange:
+          allOf:
+          - $ref: '#/components/schemas/RateChange'
+          nullable: true
+        accruedMinor:
+          type: integer
+          description: Rounded to the nearest cent.
+        earnedMinor:
+          type: integer
+          description: All interest credited so far.
+        nextCreditDate:
+          type: string
+          format: date
+        hasAcceptedTerms:
+          type: boolean
+        termsUrl:
+          type: string
+          readOnly: true
+        ineligibilityCode:
+          type: string
+          nullable: true
+        ineligibilityMessage:
+          type: string
+          nullable: true
+      required:
+      - accruedMinor
+      - balanceMinor
+      - currentRateBps
+      - earnedMinor
+      - hasAcceptedTerms
+      - ineligibilityCode
+      - ineligibilityMessage
+      - nextCreditDate
+      - rateChange
+      - termsUrl
+    SavingsHistory:
+      type: object
+      description: |-
+        Declares fields in snake_case and exposes them in camelCase.
+
+        `validated_data` keeps snake_case keys. DRF derives `validate_<field>` hooks from the exposed
+        name, so validate a single field with `validators` instead.
+      properties:
+        points:
+          type: array
+          items:
+            $ref: '#/components/schemas/BalancePoint'
+        latestTransactions:
+          type: array
+          items:
+            $ref: '#/components/schemas/Transaction'
+      required:
+      - latestTransactions
+      - points
+    SavingsPreview:
+      type: object
+      description: The figures of Review. The fee, total and balance are in `sourceCurrency`.
+      properties:
+        amountMinor:
+          type: integer
+        currency:
+          enum:
+          - USD
+          - EUR
+          - GBP
+          - BRL
+          - MXN
+          - CAD
+          - AUD
+          - CHF
+          - JPY
+          type: string
+          x-spec-enum-id: d8cc9be6f6d9d182
+        recipient:
+          allOf:
+          - $ref: '#/components/schemas/Person'
+          nullable: true
+        sourceCurrency:
+          enum:
+          - USD
+          - EUR
+          - GBP
+          - BRL
+          - MXN
+          - CAD
+          - AUD
+          - CHF
+          - JPY
+          type: string
+          x-spec-enum-id: d8cc9be6f6d9d182
+        feeMinor:
+          type: integer
+        totalMinor:
+          type: integer
+        rate:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,10}(?:\.\d{0,10})?$
+          nullable: true
+        quote:
+          allOf:
+          - $ref: '#/components/schemas/PreviewQuote'
+          nullable: true
+        balanceAfterMinor:
+          type: integer
+          nullable: true
+        refusalCode:
+          type: string
+          nullable: true
+        refusalMessage:
+          type: string
+          nullable: true
+        savingsAfterMinor:
+          type: integer
+        rateBps:
+          type: integer
+        yearlyInterestMinor:
+          type: integer
+          description: What `savingsAfterMinor` would earn in a year at `rateBps`.
+      required:
+      - amountMinor
+      - balanceAfterMinor
+      - currency
+      - feeMinor
+      - quote
+      - rate
+      - rateBps
+      - recipient
+      - refusalCode
+      - refusalMessage
+      - savingsAfterMinor
+      - sourceCurrency
+      - totalMinor
+      - yearlyInterestMinor
+    Schedule:
+      type: object
+      description: |-
+        Declares fields in snake_case and exposes them in camelCase.
+
+        `validated_data` keeps snake_case keys. DRF derives `validate_<field>` hooks from the exposed
+        name, so validate a single field with `validators` instead.
+      properties:
+        id:
+          type: string
+          format: uuid
+        contactId:
+          type: string
+          format: uuid
+        recipientName:
+          type: string
+        amountMinor:
+          type: integer
+        currency:
+          enum:
+          - USD
+          - EUR
+          - GBP
+          - BRL
+          - MXN
+          - CAD
+          - AUD
+          - CHF
+          - JPY
+          type: string
+          x-spec-enum-id: d8cc9be6f6d9d182
+        note:
+          type: string
+        frequency:
+          enum:
+          - weekly
+          - monthly
+          type: string
+          x-spec-enum-id: 1e9f8e24d555225e
+        startDate:
+          type: string
+          format: date
+        endDate:
+          type: string
+          format: date
+          nullable: true
+        nextRun:
+          type: string
+          format: date
+          nullable: true
+          description: Null once the schedule has ended.
+        status:
+          enum:
+          - active
+          - paused
+          - ended
+          type: string
+          x-spec-enum-id: 6d8ea943f044b524
+        lastRun:
+          allOf:
+          - $ref: '#/components/schemas/ScheduleRun'
+          nullable: true
+        needsAttention:
+          type: boolean
+      required:
+      - amountMinor
+      - contactId
+      - currency
+      - endDate
+      - frequency
+      - id
+      - lastRun
+      - needsAttention
+      - nextRun
+      - note
+      - recipientName
+      - startDate
+      - status
+    ScheduleList:
+      type: object
+      description: |-
+        Declares fields in snake_case and exposes them in camelCase.
+
+        `validated_data` keeps snake_case keys. DRF derives `validate_<field>` hooks from the exposed
+        name, so validate a single field with `validators` instead.
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Schedule'
+      required:
+      - results
+    ScheduleRun:
+      type: object
+      description: |-
+        Declares fields in snake_case and exposes them in camelCase.
+
+        `validated_data` keeps snake_case keys. DRF derives `validate_<field>` hooks from the exposed
+        name, so validate a single field with `validators` instead.
+      properties:
+        id:
+          type: string
+          format: uuid
+        dueDate:
+          type: string
+          format: date
+        status:
+          enum:
+          - completed
+          - failed
+          - missed
+          type: string
+          x-spec-enum-id: 14006b4ae03ceffc
+        failureCode:
+          type: string
+        failureReason:
+          type: string
+        transactionId:
+          type: string
+          format: uuid
+          nullable: true
+      required:
+      - dueDate
+      - failureCode
+      - failureReason
+      - id
+      - status
+      - transactionId
+    ScheduleRunPage:
+      type: object
+      description: |-
+        Declares fields in snake_case and exposes them in camelCase.
+
+        `validated_data` keeps snake_case keys. DRF derives `validate_<field>` hooks from the exposed
+        name, so validate a single field with `validators` instead.
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/ScheduleRun'
+        next:
+          type: string
+          nullable: true
+      required:
+      - next
+      - results
     SendCodeRequest:
       type: object
       description: |-
