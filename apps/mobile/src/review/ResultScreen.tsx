@@ -91,9 +91,11 @@ function Result({
       {canReviewAgain && <Button label={t('review.result.tryAgain')} onPress={reviewAgain} />}
       {transaction && status !== 'failed' && (
         <Button
-          label={t('review.result.viewDetails')}
+          label={applied?.detailsLink?.label ?? t('review.result.viewDetails')}
           variant="plain"
-          onPress={() => router.push(`/transactions/${transaction.id}`)}
+          onPress={() =>
+            router.push(applied?.detailsLink?.href ?? `/transactions/${transaction.id}`)
+          }
         />
       )}
       <Button

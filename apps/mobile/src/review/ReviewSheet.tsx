@@ -1,5 +1,6 @@
 import { useQuery } from '@tanstack/react-query';
-import { useId } from 'react';
+import { useId, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { getErrorMessage, type Preview } from '@/api';
 import { formatMoney, i18n, useTranslation } from '@/i18n';
@@ -11,6 +12,7 @@ import {
   Sheet,
   Skeleton,
   SkeletonList,
+  spacing,
   useRemainingSeconds,
 } from '@/ui';
 
@@ -27,15 +29,15 @@ interface ReviewSheetProps {
   onRemedy: (remedy: Remedy) => void;
 }
 
-function findRemedy(request: ReviewRequest, preview: Preview): Remedy | null {
-  const remedies: Record<string, Remedy | null> = {
+function findRemedies(request: ReviewRequest, preview: Preview): Remedy[] {
+  const remedies: ReviewRequest['remedies'] = {
     insufficient_balance: {
       label: i18n.t('review.addFunds'),
       href: `/add-funds?currency=${preview.sourceCurrency}`,
     },
     ...request.remedies,
   };
-  return remedies[preview.refusalCode ?? ''] ?? null;
+  return [remedies[preview.refusalCode ?? ''] ?? []].flat();
 }
 
 export function ReviewSheet({
@@ -47,9 +49,10 @@ export function ReviewSheet({
 }: ReviewSheetProps) {
   const { t } = useTranslation();
   const lock = useMoneyLock();
+  const [isOverridden, setIsOverridden] = useState(false);
   const previewQuery = useQuery({
-    queryKey: ['reviewPreview', useId()],
-    queryFn: () => request.loadPreview(),
+    queryKey: ['reviewPreview', useId(), isOverridden],
+    queryFn: () => request.loadPreview({ isOverridden }),
     // The figures must not change while the user reads them, so only the user refetches.
     staleTime: 'static',
     gcTime: 0,
@@ -73,10 +76,18 @@ export function ReviewSheet({
     const isRefused = preview.refusalCode !== null && preview.refusalCode !== 'quote_expired';
     const isExpired =
       preview.refusalCode === 'quote_expired' || (deadlineMs !== null && remainingSeconds === 0);
-    const remedy = findRemedy(request, preview);
+    const remedies = lock ? [] : findRemedies(request, preview);
     const confirmLabel = t('review.confirm', { amount });
 
     if (isConfirming) return <Button label={confirmLabel} loading onPress={confirm} />;
+    if (!lock && preview.refusalCode === request.override?.refusalCode) {
+      return (
+        <>
+          <Banner tone="warning" message={preview.refusalMessage ?? undefined} />
+          <Button label={request.override.label} onPress={() => setIsOverridden(true)} />
+        </>
+      );
+    }
     if (lock || isRefused) {
       return (
         <>
@@ -85,7 +96,20 @@ export function ReviewSheet({
           ) : (
             <Banner tone="negative" message={preview.refusalMessage ?? undefined} />
           )}
-          {!lock && remedy && <Button label={remedy.label} onPress={() => onRemedy(remedy)} />}
+          {remedies.length > 0 && (
+            <View style={styles.remedies}>
+              {remedies.map((remedy, index) => (
+                <Button
+                  key={remedy.label}
+                  label={remedy.label}
+                  variant={index === 0 ? 'primary' : 'secondary'}
+                  size={remedies.length > 1 ? 'compact' : 'regular'}
+                  style={styles.remedy}
+                  onPress={() => onRemedy(remedy)}
+                />
+              ))}
+            </View>
+          )}
           <Button label={confirmLabel} disabled onPress={confirm} />
         </>
       );
@@ -136,3 +160,8 @@ export function ReviewSheet({
     </Sheet>
   );
 }
+
+const styles = StyleSheet.create({
+  remedies: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  remedy: { flexGrow: 1 },
+});

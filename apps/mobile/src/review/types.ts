@@ -20,6 +20,8 @@ export interface Remedy {
 export interface ActionResult {
   /** If present, Result follows its status until it is final. */
   transaction?: Transaction | null;
+  /** Replaces Result's link to the transaction's details. */
+  detailsLink?: { label: string; href: Href };
   message?: string;
   rows?: ReviewRow[];
 }
@@ -29,8 +31,8 @@ export interface ReviewRequest<TPreview extends Preview = Preview> {
   title: string;
   /** Result's title on success: "Sent". */
   successTitle: string;
-  /** Called on opening, and again for Retry and Refresh quote. */
-  loadPreview(): Promise<TPreview>;
+  /** Called on opening, and again for Retry, Refresh quote and an override. */
+  loadPreview(input: { isOverridden: boolean }): Promise<TPreview>;
   /** Must depend only on its argument and on constants, because Retry calls it again. */
   confirm(input: { idempotencyKey: string; preview: TPreview }): Promise<ActionResult>;
   /** The line under the amount, in place of the preview's `recipient`: "To Savings". */
@@ -41,7 +43,9 @@ export interface ReviewRequest<TPreview extends Preview = Preview> {
   /** Small print under the rows. */
   getFootnote?(preview: TPreview): string | undefined;
   /** Remedies by refusal code. `insufficient_balance` offers Add funds unless set to null. */
-  remedies?: Record<string, Remedy | null>;
+  remedies?: Record<string, Remedy | Remedy[] | null>;
+  /** A refusal that is a question. Its button reloads the preview with `isOverridden`. */
+  override?: { refusalCode: string; label: string };
   /** Where Done leads. By default, to the tab screen that the flow started from. */
   doneHref?: Href;
 }

@@ -1,6 +1,12 @@
 import { StyleSheet, Text as NativeText, View } from 'react-native';
 
-import { formatSpokenMoney, getMoneyParts, useTranslation, type CurrencyCode } from '@/i18n';
+import {
+  formatSpokenMoney,
+  getMoneyParts,
+  useTranslation,
+  type CurrencyCode,
+  type MoneyOptions,
+} from '@/i18n';
 
 import { Text, type TextProps } from './Text';
 import { typography, useTheme, type ColorName, type TextVariant } from './theme';
@@ -24,6 +30,8 @@ type AmountProps = Pick<TextProps, 'align' | 'weight' | 'testID'> & {
   /** For money that did not move: a failed or cancelled payment. */
   struck?: boolean;
   hidden?: boolean;
+  /** Defaults to the device's. */
+  separators?: MoneyOptions['separators'];
 };
 
 export function Amount({
@@ -33,12 +41,13 @@ export function Amount({
   signed = false,
   struck = false,
   hidden = false,
+  separators,
   color = signed && amountMinor > 0 ? 'positive' : 'textPrimary',
   ...textProps
 }: AmountProps) {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const parts = getMoneyParts(amountMinor, currency, { signed });
+  const parts = getMoneyParts(amountMinor, currency, { signed, separators });
   const prefix = (hidden ? '' : parts.sign) + parts.symbol;
   const integer = hidden ? HIDDEN_DIGITS : parts.integer;
   const fraction = hidden ? '' : parts.fraction;

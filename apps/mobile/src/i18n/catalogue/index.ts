@@ -7,6 +7,7 @@ export { currencies } from './currencies';
 export { exchange } from './exchange';
 export { home } from './home';
 export { navigation } from './navigation';
+export { pix } from './pix';
 export { push } from './push';
 export { requests } from './requests';
 export { review } from './review';

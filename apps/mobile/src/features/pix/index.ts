@@ -1,0 +1,1 @@
+export { usePixReview } from './usePixReview';
