@@ -2,6 +2,8 @@
 
 from typing import Any
 
+from celery.schedules import crontab
+
 BEAT_SCHEDULE: dict[str, dict[str, Any]] = {
     "purge-expired-credentials": {
         "task": "dito.accounts.tasks.purge_expired_credentials",
@@ -38,6 +40,10 @@ BEAT_SCHEDULE: dict[str, dict[str, Any]] = {
     "enqueue-rate-announcements": {
         "task": "dito.savings.tasks.enqueue_rate_announcements",
         "schedule": 3600,
+    },
+    "reconcile-ledger": {
+        "task": "dito.ledger.tasks.reconcile_ledger",
+        "schedule": crontab(hour=3, minute=30),
     },
     "purge-unused-quotes": {
         "task": "dito.fx.tasks.purge_unused_quotes",

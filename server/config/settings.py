@@ -4,6 +4,7 @@ from pathlib import Path
 from typing import Any
 
 import environ
+from pythonjsonlogger.core import RESERVED_ATTRS
 
 from config.schedule import BEAT_SCHEDULE
 
@@ -44,6 +45,7 @@ INSTALLED_APPS = [
 ]
 
 MIDDLEWARE = [
+    "dito.core.logging.log_requests",
     "django.middleware.security.SecurityMiddleware",
     "dito.core.middleware.limit_body_size",
     "whitenoise.middleware.WhiteNoiseMiddleware",
@@ -77,7 +79,8 @@ TEMPLATES = [
 
 # Storage
 
-DATABASES = {"default": env.db_url("DATABASE_URL")}
+DATABASE_URL = env.str("DATABASE_URL")
+DATABASES = {"default": env.db_url_config(DATABASE_URL)}
 DATABASES["default"]["CONN_HEALTH_CHECKS"] = True
 DATABASES["default"].setdefault("OPTIONS", {}).update(
     pool={"min_size": 1, "max_size": env.int("DATABASE_POOL_SIZE", default=10), "timeout": 10},
@@ -118,6 +121,7 @@ TRUSTED_PROXY_COUNT = env.int("TRUSTED_PROXY_COUNT", default=0)
 if TRUSTED_PROXY_COUNT:
     SECURE_PROXY_SSL_HEADER = ("HTTP_X_FORWARDED_PROTO", "https")
 SECURE_SSL_REDIRECT = True
+SECURE_REDIRECT_EXEMPT = ["^health$", "^ready$"]
 SECURE_HSTS_SECONDS = 365 * 24 * 3600
 SECURE_HSTS_INCLUDE_SUBDOMAINS = True
 SECURE_HSTS_PRELOAD = True
@@ -136,6 +140,7 @@ THROTTLE_RATES = {
     "code_per_email": (5, 15 * 60),
     "code_per_email_daily": (20, 24 * 3600),
     "sign_in_per_address": (60, 15 * 60),
+    "console_login": (10, 15 * 60),
     "kyc": (10, 3600),
     "link_card": (20, 3600),
     "lookup": (60, 3600),
@@ -182,11 +187,33 @@ CELERY_TASK_PUBLISH_RETRY = False
 CELERY_TASK_ACKS_LATE = True
 CELERY_TASK_IGNORE_RESULT = True
 CELERY_BEAT_SCHEDULE = BEAT_SCHEDULE
+CELERY_WORKER_HIJACK_ROOT_LOGGER = False
 
+# One JSON object a line, on standard error.
 LOGGING: dict[str, Any] = {
     "version": 1,
     "disable_existing_loggers": False,
-    "handlers": {"console": {"class": "logging.StreamHandler"}},
+    "filters": {"request_id": {"()": "dito.core.logging.RequestIdFilter"}},
+    "formatters": {
+        "json": {
+            "()": "pythonjsonlogger.orjson.OrjsonFormatter",
+            "fmt": ["levelname", "name", "message"],
+            # Django attaches the request, with its query string, and Celery the task's arguments.
+            "reserved_attrs": [*RESERVED_ATTRS, "request", "data"],
+            "timestamp": True,
+        }
+    },
+    "handlers": {
+        "console": {
+            "class": "logging.StreamHandler",
+            "formatter": "json",
+            "filters": ["request_id"],
+        }
+    },
     "root": {"handlers": ["console"], "level": "INFO"},
-    "loggers": {"django": {"handlers": [], "level": "INFO"}},
+    "loggers": {
+        "django": {"handlers": [], "level": "INFO"},
+        # The access log already has every refusal.
+        "django.request": {"level": "ERROR"},
+    },
 }

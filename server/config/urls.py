@@ -1,14 +1,17 @@
 from django.contrib import admin
 from django.urls import include, path
 
-from dito.core.health import get_health
+from dito.accounts.console_login import ThrottledLoginForm
+from dito.core.health import get_health, get_readiness
 
 admin.site.site_header = admin.site.site_title = "Dito operations"
 admin.site.site_url = None
+admin.site.login_form = ThrottledLoginForm
 
 urlpatterns = [
     path("console/", admin.site.urls),
     path("health", get_health),
+    path("ready", get_readiness),
     path("", include("dito.home.urls")),
     path("", include("dito.payments.urls")),
     path("", include("dito.accounts.urls")),

@@ -42,3 +42,10 @@ WHITENOISE_AUTOREFRESH = True
 THROTTLE_RATES = {**production.THROTTLE_RATES, "sign_in_per_address": (10_000, 60)}
 # The stand-in has no lookup quota to protect.
 THROTTLE_RATES["pix_lookup"] = (10_000, 60)
+
+# Plain lines without the access log, so that sign-in codes stand out in the terminal.
+LOGGING = {
+    **production.LOGGING,
+    "handlers": {"console": {"class": "logging.StreamHandler"}},
+    "loggers": {**production.LOGGING["loggers"], "dito.access": {"level": "WARNING"}},
+}

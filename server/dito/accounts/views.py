@@ -20,12 +20,12 @@ from dito.accounts.services import update_profile
 from dito.accounts.sessions import list_active_sessions, revoke_session
 from dito.accounts.sign_in import send_sign_in_code, verify_sign_in_code
 from dito.core.serializers import parse_body
-from dito.core.throttling import enforce_throttle
+from dito.core.throttling import enforce_throttle, get_client_address
 
 
 class SignInThrottle(BaseThrottle):
     def allow_request(self, request: Request, view: APIView) -> bool:
-        address = self.get_ident(request)
+        address = get_client_address(request)
         enforce_throttle(scope="sign_in_per_address", subject=address, requires_redis=True)
         return True
 

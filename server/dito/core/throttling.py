@@ -3,6 +3,7 @@
 import logging
 import math
 from http import HTTPStatus
+from typing import Any
 
 from django.conf import settings
 from redis import RedisError
@@ -43,6 +44,11 @@ def enforce_throttle(*, scope: str, subject: object, requires_redis: bool = Fals
     if request_count > max_count:
         minutes = max(1, math.ceil(remaining_seconds / 60))
         raise Throttled(detail=f"Too many attempts. Try again in {minutes} min.")
+
+
+def get_client_address(request: Any) -> str:
+    """Return the address of a Django or DRF request, behind `TRUSTED_PROXY_COUNT` proxies."""
+    return BaseThrottle().get_ident(request)
 
 
 class UserThrottle(BaseThrottle):

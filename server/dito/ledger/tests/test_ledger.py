@@ -7,6 +7,7 @@ from dev.testing import get_balances
 from dito.ledger.errors import AccountClosedError, InsufficientBalanceError
 from dito.ledger.models import Account, Balance, Posting
 from dito.ledger.services import Line, close_balances, post_entry, reverse_entry
+from dito.ledger.tasks import reconcile_ledger
 
 
 def post_fee(user, amount_minor):
@@ -87,3 +88,11 @@ def test_console_shows_postings_read_only(user, admin_client):
     page = admin_client.get(f"/console/ledger/posting/{Posting.objects.first().id}/change/")
 
     assert page.context["has_change_permission"] is False
+
+
+def test_scheduled_reconciliation_logs_a_mismatch_as_critical(user, caplog):
+    Balance.objects.update(amount_minor=1)
+
+    reconcile_ledger()
+
+    assert caplog.records[0].levelname == "CRITICAL"
