@@ -149,6 +149,7 @@ THROTTLE_RATES = {
     "preview": (300, 60),
     "assistant": (300, 60),
     "statement": (10, 60),
+    "transcription": (20, 60),
 }
 
 # API

@@ -25,6 +25,7 @@ urlpatterns = [
     path("", include("dito.proposals.urls")),
     path("", include("dito.recurring.urls")),
     path("", include("dito.savings.urls")),
+    path("", include("dito.speech.urls")),
     path("", include("dito.assistant.urls")),
 ]
 
