@@ -41,7 +41,9 @@ def encode_audio(samples: FloatArray, *, container_format: str = "mp4") -> bytes
     frame.sample_rate, frame.time_base, frame.pts = SAMPLE_RATE, Fraction(1, SAMPLE_RATE), 0
     output = BytesIO()
     with av.open(output, "w", format=container_format) as container:
-        stream = cast(av.AudioStream, container.add_stream(codec, rate=sample_rate, layout="mono"))
-        stream.bit_rate = 64_000
+        stream = cast(
+            av.AudioStream,
+            container.add_stream(codec, rate=sample_rate, layout="mono", bit_rate=64_000),
+        )
         container.mux([*stream.encode(frame), *stream.encode(None)])
     return output.getvalue()

@@ -61,9 +61,15 @@ def list_pronunciations(phrase: str) -> list[str]:
     """Return the pronunciations of a name; none if it has no Latin letter."""
     ascii_phrase = unicodedata.normalize("NFKD", phrase.lower().replace("ç", "s"))
     words = re.findall("[a-z]+", ascii_phrase.encode("ascii", "ignore").decode().replace("'", ""))
-    readings = [load_dictionary().get(word) or _guess_pronunciations(word) for word in words]
+    readings = [_list_word_pronunciations(word, is_foreign=not phrase.isascii()) for word in words]
     phrases = (" ".join(phones) for phones in islice(product(*readings), MAX_GUESS_COUNT))
     return [phones for phones in phrases if phones]
+
+
+def _list_word_pronunciations(word: str, *, is_foreign: bool) -> list[str]:
+    """The dictionary reads a foreign name as if it were English, so guesses are added to it."""
+    entries = load_dictionary().get(word, [])
+    return entries + _guess_pronunciations(word) if is_foreign or not entries else entries
 
 
 def _guess_pronunciations(word: str) -> list[str]:

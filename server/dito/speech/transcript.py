@@ -27,15 +27,13 @@ HOMOPHONE_PATTERN = re.compile(rf"\b({TEN}|hundred(?: and)?) (to|for) (?={CURREN
 DIGIT_BY_HOMOPHONE = {"to": "two", "for": "four"}
 
 WORD_REPLACEMENTS = (
+    # Savings are held in dollars only.
+    (r"\byen to (?=(?:my )?savings)", "into "),
     (r"\ba (?=hundred|thousand)", "one "),
     (rf"\boh(?= (?:{'|'.join(UNIT_WORDS)})\b)(?<=[a-z] oh)", "zero"),
-    # An underscore hides a pronoun from the number converter.
-    (r"\b(first|second|third|fourth|last|other|this|that|which) one\b(?! (?:hundred|thousand))",
-     r"\1_one"),
-    (r"\bone (?=more\b)", "one_"),
-)  # fmt: skip
+)
 TEXT_REPLACEMENTS = (
-    ("_", " "),
+    (r"\b(1st|2nd|3rd|4th|last|other|this|which) 1(?=$| please)", r"\1 one"),
     (r"(\d) point (\d)", r"\1.\2"),
     (r"(\d) k\b", r"\1k"),
     (r"\b\d+(?: \d+){5,}\b", lambda match: match[0].replace(" ", "")),

@@ -10,11 +10,11 @@ from dito.speech.pronunciation import format_entries, list_pronunciations, load_
 MAX_NAME_COUNT = 1000
 MAX_NAME_WORD_COUNT = 4
 # Prior probability that a spoken name is not one of the user's contacts.
-UNKNOWN_NAME_PROBABILITY = 0.1
+UNKNOWN_NAME_PROBABILITY = 0.35
 # A name's weight is 1 / (RECENCY_OFFSET + index), with the most recently used name at index 0.
 RECENCY_OFFSET = 20
 # pocketsphinx does not apply its language weight inside a class, so it is applied here.
-CLASS_LANGUAGE_WEIGHT = 8
+CLASS_LANGUAGE_WEIGHT = 6
 # The power above must stay within the range of a 32-bit float.
 MIN_MEMBER_PROBABILITY = 3e-5
 
