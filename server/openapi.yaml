@@ -116,6 +116,32 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /assistant/transcribe:
+    post:
+      operationId: transcribeRecording
+      tags:
+      - assistant
+      requestBody:
+        content:
+          multipart/form-data:
+            schema:
+              $ref: '#/components/schemas/RecordingRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Transcript'
+          description: ''
+        default:
+          description: A refusal or failure
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /auth/code:
     post:
       operationId: sendCode
@@ -5542,6 +5568,20 @@ components:
       - creditorId
       - debtorId
       - idempotencyKey
+    RecordingRequest:
+      type: object
+      description: |-
+        Declares fields in snake_case and exposes them in camelCase.
+
+        `validated_data` keeps snake_case keys. DRF derives `validate_<field>` hooks from the exposed
+        name, so validate a single field with `validators` instead.
+      properties:
+        audio:
+          type: string
+          format: binary
+          description: AAC or WebM, of at most 30 seconds and 2 MB.
+      required:
+      - audio
     RegisterPushTokenRequest:
       type: object
       description: |-
@@ -6985,6 +7025,39 @@ components:
       required:
       - contactId
       - person
+    Transcript:
+      type: object
+      description: |-
+        Declares fields in snake_case and exposes them in camelCase.
+
+        `validated_data` keeps snake_case keys. DRF derives `validate_<field>` hooks from the exposed
+        name, so validate a single field with `validators` instead.
+      properties:
+        text:
+          type: string
+        alternatives:
+          type: array
+          items:
+            $ref: '#/components/schemas/TranscriptAlternative'
+      required:
+      - alternatives
+      - text
+    TranscriptAlternative:
+      type: object
+      description: |-
+        Declares fields in snake_case and exposes them in camelCase.
+
+        `validated_data` keeps snake_case keys. DRF derives `validate_<field>` hooks from the exposed
+        name, so validate a single field with `validators` instead.
+      properties:
+        text:
+          type: string
+        amount:
+          type: string
+          description: The number that differs from the transcript's.
+      required:
+      - amount
+      - text
     UpdateExpenseRequest:
       type: object
       description: Validates its own fields into one `split_input` value.
