@@ -4,4 +4,5 @@ export * from './actions';
 export * from './api';
 export * from './browser';
 export { test } from './fixtures';
+export * from './history';
 export * from './payments';
