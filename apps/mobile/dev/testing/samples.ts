@@ -53,6 +53,7 @@ export function buildTransaction(overrides = {}) {
     currency: 'USD',
     feeMinor: 0,
     totalMinor: 50_00,
+    signedTotalMinor: -50_00,
     counterAmountMinor: null,
     counterCurrency: null,
     rate: null,
@@ -93,6 +94,35 @@ export function buildQuote(overrides = {}) {
     rate: '0.92',
     expiresAt: '2027-01-05T12:00:30Z',
     expiresInSeconds: 30,
+    ...overrides,
+  };
+}
+
+/** Maria's open request for €27.50. */
+export function buildMoneyRequest(overrides = {}) {
+  return {
+    id: 'request-1',
+    direction: 'incoming',
+    counterparty: { name: 'Maria', verifiedName: 'Maria C.', handle: 'maria' },
+    amountMinor: 27_50,
+    currency: 'EUR',
+    note: 'Fado night',
+    status: 'open',
+    canRemind: false,
+    referenceType: '',
+    referenceId: null,
+    createdAt: '2027-01-05T12:00:00Z',
+    ...overrides,
+  };
+}
+
+export function buildHome(overrides = {}) {
+  return {
+    ...SAMPLE_BALANCES,
+    user: buildUser(),
+    latestTransactions: [buildTransaction()],
+    incomingRequests: [],
+    incomingRequestCount: 0,
     ...overrides,
   };
 }

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { Modal, Pressable, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useTranslation } from '@/i18n';
@@ -13,6 +13,9 @@ import { ListRow } from './ListRow';
 import { Text } from './Text';
 import { createStyles, radius, shadows, spacing, type Tone } from './theme';
 import { Touchable } from './Touchable';
+
+/** In a shorter window the rows drop their subtitles, so that more of them fit. */
+const MIN_HEIGHT_FOR_SUBTITLES = 700;
 
 type MenuEntry = { title: string; subtitle: string; onPress: () => void };
 
@@ -31,6 +34,7 @@ export function ActionMenu({ featuredItem, items, notice }: ActionMenuProps) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const tabBarOffset = useTabBarOffset();
+  const showsSubtitles = useWindowDimensions().height >= MIN_HEIGHT_FOR_SUBTITLES;
   const [isOpen, setIsOpen] = useState(false);
 
   const closeMenu = () => setIsOpen(false);
@@ -94,7 +98,7 @@ export function ActionMenu({ featuredItem, items, notice }: ActionMenuProps) {
               <ListRow
                 key={item.title}
                 title={item.title}
-                subtitle={item.subtitle}
+                subtitle={showsSubtitles ? item.subtitle : undefined}
                 leading={<IconTile icon={item.icon} tone={item.tone} />}
                 disabled={item.disabled}
                 onPress={() => selectEntry(item)}
@@ -140,8 +144,7 @@ const useStyles = createStyles(({ colors }) => ({
     gap: spacing.md,
     margin: spacing.sm,
     marginBottom: spacing.xs,
-    paddingVertical: spacing.xl,
-    paddingHorizontal: spacing.lg,
+    padding: spacing.lg,
     borderRadius: radius.sheet,
     backgroundColor: colors.brand,
   },

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 
+import { BottomFade } from './BottomFade';
 import { TAB_BAR_HEIGHT, TAB_BAR_MARGIN, useTabBarOffset } from './bottomInset';
 import { playHaptic } from './haptics';
 import { Icon, type IconName } from './Icon';
@@ -32,17 +33,20 @@ export function TabBar({ items, accessory }: TabBarProps) {
 
   if (isKeyboardVisible) return null;
   return (
-    <View style={[styles.container, { bottom }]}>
-      <View accessibilityRole="tablist" style={[styles.pill, !hasGlass && styles.opaque]}>
-        {hasGlass && (
-          <GlassView colorScheme="dark" tintColor={colors.tabBar} style={styles.glass} />
-        )}
-        {items.map((item) => (
-          <Tab key={item.label} {...item} />
-        ))}
+    <>
+      <BottomFade height={bottom + TAB_BAR_HEIGHT + spacing.sm} />
+      <View style={[styles.container, { bottom }]}>
+        <View accessibilityRole="tablist" style={[styles.pill, !hasGlass && styles.opaque]}>
+          {hasGlass && (
+            <GlassView colorScheme="dark" tintColor={colors.tabBar} style={styles.glass} />
+          )}
+          {items.map((item) => (
+            <Tab key={item.label} {...item} />
+          ))}
+        </View>
+        {accessory}
       </View>
-      {accessory}
-    </View>
+    </>
   );
 }
 

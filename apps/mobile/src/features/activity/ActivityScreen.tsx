@@ -62,18 +62,16 @@ function FilteredActivity({ initialSearch, initialSelection }: FilteredActivityP
         listCurrency={selection.currency}
         onRefresh={() => Promise.all([transactionsQuery.refetch(), requestsQuery.refetch()])}
         header={
-          <>
-            <View style={styles.controls}>
-              <SearchField
-                value={search}
-                onChangeText={setSearch}
-                placeholder={t('activity.searchPlaceholder')}
-              />
-              <FilterBar selection={selection} onChange={setSelection} />
-            </View>
-            {!isFiltered && <OpenRequests query={requestsQuery} />}
-          </>
+          <View style={styles.controls}>
+            <SearchField
+              value={search}
+              onChangeText={setSearch}
+              placeholder={t('activity.searchPlaceholder')}
+            />
+            <FilterBar selection={selection} onChange={setSelection} />
+          </View>
         }
+        leadingSection={!isFiltered && <OpenRequests query={requestsQuery} />}
         emptyView={
           isFiltered ? (
             <EmptyView

@@ -1,10 +1,10 @@
 import { CURRENCY_CODES, getCurrencyName, useTranslation } from '@/i18n';
 import { CurrencyFlag, HorizontalScroll, IconTile } from '@/ui';
 
+import { STATUS_APPEARANCES, TRANSACTION_TILES } from './appearances';
 import { DateFilter } from './DateFilter';
 import { CATEGORIES, STATUSES, TYPES_BY_CATEGORY, type FilterSelection } from './filters';
 import { OptionFilter } from './OptionFilter';
-import { TRANSACTION_TILES } from './TransactionIcon';
 
 type FilterBarProps = {
   selection: FilterSelection;
@@ -20,6 +20,7 @@ export function FilterBar({ selection, onChange }: FilterBarProps) {
       <OptionFilter
         label={t('activity.filters.type')}
         anyLabel={t('activity.filters.anyType')}
+        anyIcon="apps-outline"
         options={CATEGORIES.map((category) => ({
           value: category,
           title: t(`activity.filters.categories.${category}`),
@@ -35,6 +36,7 @@ export function FilterBar({ selection, onChange }: FilterBarProps) {
       <OptionFilter
         label={t('activity.filters.currency')}
         anyLabel={t('activity.filters.anyCurrency')}
+        anyIcon="globe-outline"
         options={CURRENCY_CODES.map((currency) => ({
           value: currency,
           title: currency,
@@ -47,9 +49,11 @@ export function FilterBar({ selection, onChange }: FilterBarProps) {
       <OptionFilter
         label={t('activity.filters.status')}
         anyLabel={t('activity.filters.anyStatus')}
+        anyIcon="apps-outline"
         options={STATUSES.map((status) => ({
           value: status,
           title: t(`activity.statuses.${status}`),
+          leading: <IconTile {...STATUS_APPEARANCES[status]} />,
         }))}
         value={selection.status}
         onChange={(status) => onChange({ ...selection, status })}

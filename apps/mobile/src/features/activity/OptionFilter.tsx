@@ -2,12 +2,13 @@ import { useState } from 'react';
 import { View } from 'react-native';
 
 import { useTranslation } from '@/i18n';
-import { Chip, OptionSheet, type Option } from '@/ui';
+import { Chip, IconTile, OptionSheet, type IconName, type Option } from '@/ui';
 
 type OptionFilterProps<Value> = {
   label: string;
   /** The title of the option that removes the filter. */
   anyLabel: string;
+  anyIcon: IconName;
   options: Option<Value>[];
   value: Value | undefined;
   onChange: (value: Value | undefined) => void;
@@ -16,6 +17,7 @@ type OptionFilterProps<Value> = {
 export function OptionFilter<Value extends string>({
   label,
   anyLabel,
+  anyIcon,
   options,
   value,
   onChange,
@@ -39,7 +41,10 @@ export function OptionFilter<Value extends string>({
       <OptionSheet<Value | null>
         visible={isSheetVisible}
         title={label}
-        options={[{ value: null, title: anyLabel }, ...options]}
+        options={[
+          { value: null, title: anyLabel, leading: <IconTile icon={anyIcon} /> },
+          ...options,
+        ]}
         value={value ?? null}
         onSelect={(nextValue) => onChange(nextValue ?? undefined)}
         onClose={() => setIsSheetVisible(false)}

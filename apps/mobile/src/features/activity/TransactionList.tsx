@@ -22,6 +22,8 @@ import { TransactionRow } from './TransactionRow';
 type TransactionListProps = {
   query: ReturnType<typeof useTransactions>;
   header: ReactNode;
+  /** Shown with the loaded list, above its first day. */
+  leadingSection?: ReactNode;
   emptyView: ReactNode;
   listCurrency?: CurrencyCode;
   onRefresh: () => Promise<unknown>;
@@ -31,6 +33,7 @@ type TransactionListProps = {
 export function TransactionList({
   query,
   header,
+  leadingSection,
   emptyView,
   listCurrency,
   onRefresh,
@@ -84,7 +87,12 @@ export function TransactionList({
         <View style={styles.header}>
           {header}
           <QueryState query={query} skeleton={<SkeletonList rowCount={6} />}>
-            {(transactions) => transactions.length === 0 && emptyView}
+            {(transactions) => (
+              <>
+                {leadingSection}
+                {transactions.length === 0 && emptyView}
+              </>
+            )}
           </QueryState>
         </View>
       }

@@ -22,6 +22,7 @@ import {
   useToast,
 } from '@/ui';
 
+import { STATUS_APPEARANCES } from './appearances';
 import {
   formatReceipt,
   getAmountFacts,
@@ -35,13 +36,6 @@ import { TransactionActions } from './TransactionActions';
 import { TransactionIcon } from './TransactionIcon';
 
 const ICON_SIZE = 64;
-
-const STATUS_BADGES = {
-  completed: { tone: 'positive', icon: 'checkmark-circle' },
-  pending: { tone: 'warning', icon: 'time' },
-  failed: { tone: 'negative', icon: 'close-circle' },
-  cancelled: { tone: 'neutral', icon: 'remove-circle' },
-} as const;
 
 const REFERENCE_LINKS = {
   request: { path: '/requests', icon: 'arrow-down' },
@@ -105,7 +99,7 @@ function TransactionDetails({ transaction }: { transaction: TransactionDetail })
             {title}
           </Text>
         </View>
-        <Badge label={t(`activity.statuses.${status}`)} {...STATUS_BADGES[status]} />
+        <Badge label={t(`activity.statuses.${status}`)} {...STATUS_APPEARANCES[status]} />
       </View>
       {status === 'failed' && (
         <Banner

@@ -1,6 +1,7 @@
 import { router, type Href } from 'expo-router';
 import { View } from 'react-native';
 
+import { useTranslation } from '@/i18n';
 import { useMoneyLock } from '@/session';
 import {
   createStyles,
@@ -31,6 +32,7 @@ type QuickActionsProps = { actions: QuickAction[]; surface: keyof typeof palette
 
 /** Round buttons for money actions, which are disabled while the user cannot move money. */
 export function QuickActions({ actions, surface }: QuickActionsProps) {
+  const { t } = useTranslation();
   const styles = useStyles();
   const { colors } = useTheme();
   const isLargeText = useIsLargeText();
@@ -71,7 +73,7 @@ export function QuickActions({ actions, surface }: QuickActionsProps) {
       </View>
       {lock?.reason === 'offline' && (
         <Text variant="footnote" align="center" color={palette.label}>
-          {lock.message}
+          {t('home.needsConnection')}
         </Text>
       )}
     </View>

@@ -13,6 +13,7 @@ export const home = {
     withdraw: 'Withdraw',
     pix: 'Pay in Brazil',
   },
+  needsConnection: 'Moving money needs a connection',
   requests: 'Requests for you',
   balances: 'Balances',
   addCurrency: 'Add a currency',
