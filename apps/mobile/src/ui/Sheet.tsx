@@ -1,6 +1,7 @@
 import { useEffect, useEffectEvent, useRef, useState, type ReactNode } from 'react';
-import { Keyboard, View } from 'react-native';
+import { Keyboard, useWindowDimensions, View } from 'react-native';
 import ActionSheet, { ScrollView, type ActionSheetRef } from 'react-native-actions-sheet';
+import { useDebounce } from 'use-debounce';
 
 import { useTranslation } from '@/i18n';
 
@@ -25,6 +26,15 @@ export type SheetProps = {
 
 type Phase = 'initial' | 'open' | 'closing' | 'closed';
 
+const RESIZE_SETTLE_MS = 100;
+
+/** True briefly after the window's height changes, as in Android's split screen. */
+function useIsResizing(): boolean {
+  const { height } = useWindowDimensions();
+  const [settledHeight] = useDebounce(height, RESIZE_SETTLE_MS);
+  return height !== settledHeight;
+}
+
 export function Sheet({
   visible,
   onClose,
@@ -38,6 +48,7 @@ export function Sheet({
   const { t } = useTranslation();
   const { colors } = useTheme();
   const styles = useStyles();
+  const isResizing = useIsResizing();
   const sheetRef = useRef<ActionSheetRef>(null);
   // The library's drag handler keeps the callbacks of its first render, so they only set state.
   const [phase, setPhase] = useState<Phase>('initial');
@@ -76,7 +87,7 @@ export function Sheet({
       <View
         aria-modal
         onAccessibilityEscape={dismissible ? onClose : undefined}
-        style={styles.sheet}
+        style={[styles.sheet, isResizing && styles.resizing]}
         testID={testID}
       >
         <View style={styles.header}>
@@ -107,6 +118,8 @@ const useStyles = createStyles(({ colors }) => ({
   },
   indicator: { width: 36, height: 5, marginTop: spacing.sm, backgroundColor: colors.handle },
   sheet: { flexShrink: 1 },
+  // The library positions the sheet only when its content's height changes.
+  resizing: { paddingTop: 1 },
   header: {
     minHeight: MIN_TOUCH_SIZE,
     flexDirection: 'row',
