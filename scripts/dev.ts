@@ -41,7 +41,11 @@ ${testLogins}`);
 }
 
 const server = { cwd: SERVER_DIRECTORY, env: createServerEnvironment() };
-const appEnvironment = { EXPO_PUBLIC_API_PORT: String(apiPort) };
+const appEnvironment = {
+  EXPO_PUBLIC_API_PORT: String(apiPort),
+  // Online, Expo CLI needs its own servers to start and can prompt for an account.
+  EXPO_OFFLINE: process.env.EXPO_OFFLINE ?? '1',
+};
 
 console.log('Preparing the database…');
 const testLogins = runManagementCommand(['prepare_dev'], server.env);

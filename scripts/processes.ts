@@ -24,7 +24,6 @@ export function runManagementCommand(commandArguments: string[], env: NodeJS.Pro
 export function runProcesses(commands: ConcurrentlyCommandInput[]): void {
   const { result } = concurrently(commands, {
     killOthersOn: ['failure', 'success'],
-    killTimeout: 5_000,
     prefixColors: ['auto'],
     padPrefix: true,
   });
