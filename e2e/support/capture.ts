@@ -31,12 +31,7 @@ export async function createCapture(
 
   async function applyVariant({ width, height, insets, colorScheme }: (typeof VARIANTS)[number]) {
     await page.emulateMedia({ colorScheme });
-    const currentWidth = page.viewportSize()?.width ?? width;
-    if (currentWidth === width) return;
-    // An open sheet repositions only when its own size changes, so the width changes last.
     await devTools.send('Emulation.setSafeAreaInsetsOverride', { insets });
-    await page.setViewportSize({ width: currentWidth, height });
-    await page.waitForTimeout(SETTLE_TIME_MS);
     await page.setViewportSize({ width, height });
   }
 

@@ -26,6 +26,13 @@ it('does not turn displayed grouping into decimals when the last digit is delete
   expect(applyAmountEdit('1234', '1,23', ENGLISH)).toBe('123');
 });
 
+it.each([
+  ['12345', '1,23456', '123456'],
+  ['1234', '12,3', '123'],
+])('edits %s although the field "%s" has outdated grouping', (text, editedText, expectedText) => {
+  expect(applyAmountEdit(text, editedText, ENGLISH)).toBe(expectedText);
+});
+
 it('inserts a digit in the middle of a grouped amount', () => {
   expect(applyAmountEdit('1234', '1,9234', ENGLISH)).toBe('19234');
 });

@@ -40,6 +40,10 @@ function countCommonPrefix(first: string[], second: string[]): number {
   return index === -1 ? first.length : index;
 }
 
+function differsByLastCharacter(first: string, second: string): boolean {
+  return first.slice(0, -1) === second || second.slice(0, -1) === first;
+}
+
 /** Maps an edit of the displayed text back to typed text, without the displayed grouping. */
 export function applyAmountEdit(
   typedText: string,
@@ -50,6 +54,14 @@ export function applyAmountEdit(
 
   const displayed = [...groupAmountText(typedText, separators)];
   const edited = [...editedText];
+  const isTyped = (character: string) => character !== separators.grouping;
+
+  // During fast typing the native field still has the grouping of an earlier keystroke.
+  const ungroupedText = edited.filter(isTyped).join('');
+  if (differsByLastCharacter(ungroupedText, displayed.filter(isTyped).join(''))) {
+    return ungroupedText;
+  }
+
   const prefixLength = countCommonPrefix(displayed, edited);
   const suffixLength = countCommonPrefix(
     displayed.slice(prefixLength).reverse(),
@@ -62,7 +74,6 @@ export function applyAmountEdit(
   // Several characters that replace a selection are a paste, whose separators are the user's own.
   if (inserted.length > 1 && removedCount > 0) return editedText;
 
-  const isTyped = (character: string) => character !== separators.grouping;
   return [
     ...edited.slice(0, prefixLength).filter(isTyped),
     ...inserted,

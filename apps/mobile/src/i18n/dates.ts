@@ -6,7 +6,7 @@ import { i18n } from './instance';
 /** An ISO date or date-time from the API, epoch milliseconds, or a Date. */
 export type DateValue = string | number | Date;
 
-const timePattern = getCalendars()[0].uses24hourClock ? 'HH:mm' : 'h:mm a';
+const timePattern = getCalendars()[0].uses24hourClock ? 'HH:mm' : 'h:mm\u00A0a';
 
 /** Reads "2027-01-31" as local midnight. `new Date` would read it as UTC and shift the day. */
 export function parseDate(value: DateValue): Date {

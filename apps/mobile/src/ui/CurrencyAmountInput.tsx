@@ -21,7 +21,7 @@ import { TextButton } from './TextButton';
 import { spacing, typography } from './theme';
 import { useFittedFont } from './useFittedFont';
 
-const MIN_FONT_SIZE = 20;
+const MIN_FONT_SIZE = 15;
 const MAX_TEXT_LENGTH = 20;
 const PLACEHOLDER = '0';
 const ERROR_DELAY_MS = 600;

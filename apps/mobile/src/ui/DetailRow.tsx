@@ -84,6 +84,6 @@ const styles = StyleSheet.create({
     columnGap: spacing.lg,
   },
   stacked: { flexDirection: 'column', alignItems: 'flex-start' },
-  label: { maxWidth: '55%' },
+  label: { flexShrink: 0, maxWidth: '55%' },
   value: { flexShrink: 1 },
 });

@@ -43,6 +43,7 @@ export function Screen({
       {scrollable ? (
         <KeyboardAwareScrollView
           bottomOffset={(footer ? footerHeight : 0) + spacing.xxxl}
+          keyboardDismissMode="interactive"
           keyboardShouldPersistTaps="handled"
           refreshControl={refreshControl}
           style={styles.body}

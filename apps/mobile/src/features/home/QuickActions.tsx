@@ -1,5 +1,5 @@
 import { router, type Href } from 'expo-router';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { useTranslation } from '@/i18n';
 import { useMoneyLock } from '@/session';
@@ -28,6 +28,8 @@ const palettes = {
   },
 } as const;
 
+const NARROW_WINDOW_WIDTH = 360;
+
 type QuickActionsProps = { actions: QuickAction[]; surface: keyof typeof palettes };
 
 /** Round buttons for money actions, which are disabled while the user cannot move money. */
@@ -36,6 +38,7 @@ export function QuickActions({ actions, surface }: QuickActionsProps) {
   const styles = useStyles();
   const { colors } = useTheme();
   const isLargeText = useIsLargeText();
+  const isNarrow = useWindowDimensions().width < NARROW_WINDOW_WIDTH;
   const lock = useMoneyLock();
   const palette = palettes[surface][lock ? 'locked' : 'enabled'];
 
@@ -65,6 +68,7 @@ export function QuickActions({ actions, surface }: QuickActionsProps) {
               align="center"
               color={palette.label}
               maxFontSizeMultiplier={isLargeText ? 1.6 : 1}
+              style={isNarrow && styles.narrowLabel}
             >
               {label}
             </Text>
@@ -91,6 +95,7 @@ const useStyles = createStyles(({ colors }) => ({
   action: { alignItems: 'center', gap: 6 },
   equalWidth: { flex: 1 },
   thirdWidth: { width: '33%' },
+  narrowLabel: { fontSize: 11 },
   circle: {
     width: 52,
     height: 52,

@@ -86,7 +86,7 @@ export const activity = {
     person: '{{name}} · @{{handle}}',
     amount: 'Amount',
     fee: 'Fee',
-    noFee: 'No fee',
+    noFee: 'Free',
     total: 'Total',
     rate: 'Rate',
     theyGet: 'They get',
