@@ -6,6 +6,7 @@ export type LiveEvent =
 
 interface LiveListeners {
   onEvent: (event: LiveEvent) => void;
+  onReconnecting: () => void;
   onTokenRejected: () => void;
 }
 
@@ -30,9 +31,14 @@ export function connectLiveUpdates(token: string, listeners: LiveListeners): () 
     socket.onclose = ({ code }) => {
       if (code === TOKEN_REJECTED_CLOSE_CODE) return listeners.onTokenRejected();
       // Jitter spreads the reconnections that follow a server restart.
-      reconnectTimer = setTimeout(connect, reconnectDelayMs * (0.5 + Math.random() / 2));
+      reconnectTimer = setTimeout(reconnect, reconnectDelayMs * (0.5 + Math.random() / 2));
       reconnectDelayMs = Math.min(reconnectDelayMs * 2, MAX_RECONNECT_DELAY_MS);
     };
+  }
+
+  function reconnect() {
+    listeners.onReconnecting();
+    connect();
   }
 
   connect();

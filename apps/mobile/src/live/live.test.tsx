@@ -52,6 +52,15 @@ describe('the WebSocket', () => {
     expect(FakeWebSocket.latest.isClosed).toBe(false);
   });
 
+  it('refetches while it cannot reconnect', async () => {
+    const { backend } = await renderScreen(null);
+
+    FakeWebSocket.latest.close(4503);
+    await advanceTime(1_000);
+
+    expect(backend.getRequests('GET /me')).toHaveLength(2);
+  });
+
   it('stays closed while offline', async () => {
     await renderScreen(null);
 

@@ -31,6 +31,11 @@ export function useLiveUpdates(): void {
         });
       }
     }
-    return connectLiveUpdates(token, { onEvent: handleEvent, onTokenRejected: expireSession });
+    return connectLiveUpdates(token, {
+      onEvent: handleEvent,
+      // Polls while the socket is down, which also reveals a server that has become unreachable.
+      onReconnecting: () => void queryClient.invalidateQueries(),
+      onTokenRejected: expireSession,
+    });
   }, [expireSession, isForeground, isOnline, queryClient, showToast, token]);
 }
