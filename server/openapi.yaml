@@ -4580,8 +4580,6 @@ components:
         `validated_data` keeps snake_case keys. DRF derives `validate_<field>` hooks from the exposed
         name, so validate a single field with `validators` instead.
       properties:
-        pixKey:
-          type: string
         keyType:
           enum:
           - cpf
@@ -4591,9 +4589,11 @@ components:
           - random
           type: string
           x-spec-enum-id: 5941b69c548003f2
+        formattedKey:
+          type: string
       required:
+      - formattedKey
       - keyType
-      - pixKey
     PixKeyCandidates:
       type: object
       description: |-
@@ -5532,13 +5532,10 @@ components:
       properties:
         payee:
           $ref: '#/components/schemas/PixPayee'
-        lastBrlMinor:
-          type: integer
         lastPaidAt:
           type: string
           format: date-time
       required:
-      - lastBrlMinor
       - lastPaidAt
       - payee
     RecordRepaymentRequest:

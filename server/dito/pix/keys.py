@@ -49,6 +49,10 @@ class PixKey(NamedTuple):
     type: KeyType
     value: str
 
+    @property
+    def formatted_value(self) -> str:
+        return format_key(self.type, self.value)
+
 
 def find_key_candidates(text: str) -> list[PixKey]:
     """Return every key that `text` can be. Only eleven unformatted digits can be two."""
@@ -71,22 +75,34 @@ def parse_key(text: str, *, key_type: str | None = None) -> PixKey:
     return candidates[0]
 
 
-def mask_key(key_type: str, value: str) -> str:
-    """Return enough of a key to recognise it. A CNPJ is public, so it is only formatted."""
+def format_key(key_type: str, value: str) -> str:
+    """Return a key with the punctuation that it has in Brazil."""
     match key_type:
         case KeyType.CPF:
-            return f"{MASK * 3}.{value[3:6]}.{value[6:9]}-{MASK * 2}"
+            return f"{value[:3]}.{value[3:6]}.{value[6:9]}-{value[9:]}"
         case KeyType.CNPJ:
             return f"{value[:2]}.{value[2:5]}.{value[5:8]}/{value[8:12]}-{value[12:]}"
         case KeyType.PHONE if value.startswith("+55"):
-            return f"+55 {value[3:5]} {MASK * 5}-{value[-4:]}"
-        case KeyType.PHONE:
-            return f"+{MASK * 7}{value[-4:]}"
-        case KeyType.EMAIL:
-            local_part, _, domain = value.partition("@")
-            return f"{local_part[: min(2, len(local_part) // 2)]}{MASK * 3}@{domain}"
+            return f"+55 {value[3:5]} {value[5:10]}-{value[10:]}"
         case _:
-            return f"{value[:8]}-{MASK * 4}-{value[-4:]}"
+            return value
+
+
+def mask_key(key_type: str, value: str) -> str:
+    """Return enough of a key to recognise it. A CNPJ is public, so it is only formatted."""
+    text = format_key(key_type, value)
+    match key_type:
+        case KeyType.CPF:
+            return f"{MASK * 3}{text[3:-2]}{MASK * 2}"
+        case KeyType.PHONE:
+            return f"{text[:-10]}{MASK * 5}-{text[-4:]}"
+        case KeyType.EMAIL:
+            local_part, _, domain = text.partition("@")
+            return f"{local_part[: min(2, len(local_part) // 2)]}{MASK * 3}@{domain}"
+        case KeyType.RANDOM:
+            return f"{text[:8]}-{MASK * 4}-{text[-4:]}"
+        case _:
+            return text
 
 
 def _clean_text(text: str) -> str:

@@ -44,7 +44,6 @@ class PixPayeeSerializer(ApiSerializer):
 
 class RecentPixPayeeSerializer(ApiSerializer):
     payee = PixPayeeSerializer(source="parse")
-    last_brl_minor = serializers.IntegerField(source="brl_minor")
     last_paid_at = serializers.DateTimeField(source="created_at")
 
 
@@ -58,8 +57,8 @@ class DetectPixKeySerializer(ApiSerializer):
 
 
 class PixKeySerializer(ApiSerializer):
-    pix_key = serializers.CharField(source="value")
     key_type = serializers.ChoiceField(KeyType.choices, source="type")
+    formatted_key = serializers.CharField(source="formatted_value")
 
 
 class PixKeyCandidatesSerializer(ApiSerializer):

@@ -98,7 +98,7 @@ def test_key_of_another_type_than_requested_is_refused():
         ("cpf", "52998224725", "•••.982.247-••"),
         ("cnpj", "12ABC34501DE35", "12.ABC.345/01DE-35"),
         ("phone", "+5571988887777", "+55 71 •••••-7777"),
-        ("phone", "+14155550132", "+•••••••0132"),
+        ("phone", "+14155550132", "+1•••••-0132"),
         ("email", "iara@example.com", "ia•••@example.com"),
         ("email", "i@example.com", "•••@example.com"),
         ("random", RANDOM_KEY, "0b7e1c52-••••-6f14"),

@@ -98,7 +98,10 @@ def test_key_detection_lists_both_readings_without_a_gateway(api, settings):
 
     candidates = api.post("/pix/keys/detect", {"pixKey": "41987650069"}).json()["candidates"]
 
-    assert [candidate["keyType"] for candidate in candidates] == ["cpf", "phone"]
+    assert candidates == [
+        {"keyType": "cpf", "formattedKey": "419.876.500-69"},
+        {"keyType": "phone", "formattedKey": "+55 41 98765-0069"},
+    ]
 
 
 def test_parse_result_is_private_to_its_user(scan):

@@ -3,7 +3,7 @@ import { buildNoteRows } from '@/features/send';
 import { useTranslation } from '@/i18n';
 import { useReview } from '@/review';
 
-import { ADD_FUNDS_HREF, EXCHANGE_TO_USD_HREF } from './links';
+import { ADD_FUNDS_HREF, EXCHANGE_TO_USD_HREF, getReceiptHref } from './links';
 
 export interface PixPayment {
   parseId: string;
@@ -41,7 +41,7 @@ export function usePixReview(): (payment: PixPayment) => void {
         });
         return {
           transaction: data,
-          detailsLink: { label: t('pix.review.showReceipt'), href: `/pix/receipt/${data.id}` },
+          detailsLink: { label: t('pix.review.showReceipt'), href: getReceiptHref(data.id) },
         };
       },
       getRows: ({ parse }) => [

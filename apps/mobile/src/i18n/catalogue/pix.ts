@@ -95,13 +95,6 @@ export const pix = {
       email: 'Email',
       random: 'Random key',
     },
-    descriptions: {
-      cpf: 'A person’s tax number',
-      cnpj: 'A company’s tax number',
-      phone: 'With its area code',
-      email: 'Any email address',
-      random: '32 letters and digits',
-    },
     examples: {
       cpf: '123.456.789-09',
       cnpj: '12.345.678/0001-95',
@@ -124,12 +117,8 @@ export const pix = {
   },
   receipt: {
     title: 'Pix receipt',
-    share: 'Share receipt',
-    shareFailed: 'We couldn’t share the receipt. Try again.',
-    split: 'Split this',
     yourPayment: 'Your payment',
     addNote: 'Add a note',
-    refunds: 'Refunds',
     refunded: '{{amount}} refunded',
     statuses: {
       completed: 'Payment complete',

@@ -1,0 +1,1 @@
+export { PixScreen as default } from '@/features/pix/PixScreen';

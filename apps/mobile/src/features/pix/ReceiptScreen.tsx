@@ -1,0 +1,143 @@
+import { router, useLocalSearchParams } from 'expo-router';
+import { useState } from 'react';
+
+import { QueryState, type PixReceipt, type PixRefund, type Transaction } from '@/api';
+import { getAmountFacts } from '@/features/activity/describeTransaction';
+import { formatDateTime, formatMoney, useTranslation } from '@/i18n';
+import { useServices } from '@/services';
+import { useMoneyLock } from '@/session';
+import {
+  Amount,
+  Banner,
+  Button,
+  DetailRow,
+  Group,
+  IconTile,
+  ListRow,
+  radius,
+  Screen,
+  Section,
+  Skeleton,
+  useToast,
+} from '@/ui';
+
+import { formatProof } from './describeProof';
+import { NoteSheet } from './NoteSheet';
+import { ProofCard } from './ProofCard';
+import { usePixReceipt } from './queries';
+
+export function ReceiptScreen() {
+  const { t } = useTranslation();
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const { shareService } = useServices();
+  const showToast = useToast();
+  const query = usePixReceipt(id);
+  const receipt = query.data;
+
+  function shareProof(proof: string) {
+    shareService
+      .shareText(proof)
+      .catch(() => showToast({ kind: 'error', message: t('activity.detail.shareFailed') }));
+  }
+
+  return (
+    <Screen
+      title={t('pix.receipt.title')}
+      onRefresh={query.refetch}
+      footer={
+        receipt?.transaction.status === 'completed' && (
+          <Button
+            label={t('activity.detail.share')}
+            icon="share-outline"
+            onPress={() => shareProof(formatProof(receipt))}
+          />
+        )
+      }
+    >
+      <QueryState
+        query={query}
+        skeleton={<Skeleton width="100%" height={480} radius={radius.sheet} />}
+      >
+        {(data) => <Receipt receipt={data} />}
+      </QueryState>
+    </Screen>
+  );
+}
+
+function Receipt({ receipt }: { receipt: PixReceipt }) {
+  const { t } = useTranslation();
+  const { transaction, refunds } = receipt;
+
+  return (
+    <>
+      {transaction.status === 'failed' && (
+        <Banner tone="negative" message={transaction.failureReason} />
+      )}
+      <ProofCard receipt={receipt} />
+      {refunds.length > 0 && <Refunds refunds={refunds} />}
+      <ReceiptActions transaction={transaction} />
+      {transaction.status !== 'failed' && (
+        <Section title={t('pix.receipt.yourPayment')}>
+          <Group>
+            {getAmountFacts(transaction).map((fact) => (
+              <DetailRow key={fact.label} {...fact} />
+            ))}
+          </Group>
+        </Section>
+      )}
+    </>
+  );
+}
+
+function Refunds({ refunds }: { refunds: PixRefund[] }) {
+  const { t } = useTranslation();
+
+  return (
+    <Group>
+      {refunds.map(({ id, transactionId, brlMinor, usdMinor, createdAt }) => (
+        <ListRow
+          key={id}
+          title={t('pix.receipt.refunded', { amount: formatMoney(brlMinor, 'BRL') })}
+          subtitle={formatDateTime(createdAt)}
+          leading={<IconTile icon="arrow-undo-outline" tone="positive" />}
+          trailing={<Amount amountMinor={usdMinor} currency="USD" signed />}
+          onPress={transactionId ? () => router.push(`/transactions/${transactionId}`) : undefined}
+        />
+      ))}
+    </Group>
+  );
+}
+
+function ReceiptActions({ transaction }: { transaction: Transaction }) {
+  const { t } = useTranslation();
+  const isLocked = useMoneyLock() !== null;
+  const [isEditingNote, setIsEditingNote] = useState(false);
+  const { id, note, status } = transaction;
+
+  return (
+    <>
+      <Group>
+        <ListRow
+          label={note ? t('send.note') : undefined}
+          title={note || t('pix.receipt.addNote')}
+          leading={<IconTile icon="create-outline" />}
+          disabled={isLocked}
+          onPress={() => setIsEditingNote(true)}
+        />
+        {status === 'completed' && (
+          <ListRow
+            title={t('activity.detail.split')}
+            leading={<IconTile icon="people-outline" />}
+            disabled={isLocked}
+            onPress={() => router.push({ pathname: '/add-expense', params: { transactionId: id } })}
+          />
+        )}
+      </Group>
+      <NoteSheet
+        transaction={transaction}
+        visible={isEditingNote}
+        onClose={() => setIsEditingNote(false)}
+      />
+    </>
+  );
+}
