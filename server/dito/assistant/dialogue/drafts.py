@@ -16,7 +16,12 @@ EMPTY_SLOTS = Slots()
 def apply_command(command: Command, state: DialogueState) -> Draft | None:
     """Return the draft after `command`, or None if the command is not about a money action."""
     slots = command.slots
-    if command.has_pronoun() and not slots.people and state.last_person and not state.draft:
+    if (
+        command.has_pronoun()
+        and not slots.people
+        and state.last_person
+        and not (state.draft and state.draft.slots.people)
+    ):
         slots = replace(slots, people=(state.last_person,))
     if state.draft and _continues_draft(command, state.draft, state):
         action = _select_action(command, state.draft)

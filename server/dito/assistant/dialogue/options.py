@@ -2,6 +2,7 @@
 
 from dataclasses import replace
 
+from dito.assistant.dialogue.schedules import ONCE_OPTION
 from dito.assistant.dialogue.state import DialogueState, Option, SlotName
 from dito.assistant.language.commands import Command
 from dito.assistant.language.conversation import Signal, parse_option_index
@@ -42,7 +43,7 @@ def substitute_answer(
 
 def _select_option(message: ParsedMessage, state: DialogueState) -> Option | None:
     options = state.options
-    if message.signal is Signal.AFFIRM and len(options) == 1:
+    if message.signal is Signal.AFFIRM and (len(options) == 1 or ONCE_OPTION in options):
         return options[0]
     words = normalize_text(message.words.source)
     for option in options:

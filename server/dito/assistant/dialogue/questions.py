@@ -40,7 +40,7 @@ def continue_question(
     )
 
 
-def resolve_question(question: Question, wallet: Wallet) -> None:
+def check_question_names(question: Question, wallet: Wallet) -> None:
     """Raise ClarificationNeededError if `question` names an ambiguous person or tab."""
     if question.topic not in TOPICS_WITH_NAMES:
         return

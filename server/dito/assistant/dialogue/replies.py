@@ -1,7 +1,9 @@
-"""The replies that depend on no data."""
+"""The replies that need none of the user's data."""
 
-from dito.assistant.dialogue.state import Link, Option, Reply, ReplyKind
+from dito.assistant.dialogue.state import Instruction, Link, Option, Reply, ReplyKind, SlotName
+from dito.assistant.dialogue.wording import join_words
 from dito.assistant.language.conversation import Screen
+from dito.assistant.language.intents import Action
 from dito.assistant.language.questions import Topic
 
 CAPABILITIES = (
@@ -21,6 +23,11 @@ NOT_AN_INSTRUCTION = Reply(
     ReplyKind.UNSUPPORTED,
     f"I didn't read that as an instruction, so I haven't prepared anything. {CAPABILITIES}",
     options=EXAMPLE_OPTIONS,
+)
+PROPOSAL_UNCHANGED = Reply(
+    ReplyKind.UNSUPPORTED,
+    "I didn't follow that, so the card above hasn't changed. "
+    "You can give me a new amount, currency or person, or say “never mind”.",
 )
 GREETING = Reply(ReplyKind.ANSWER, f"Hi! {CAPABILITIES}", options=EXAMPLE_OPTIONS)
 THANKS = Reply(ReplyKind.ANSWER, "You're welcome.")
@@ -68,8 +75,42 @@ SCREENS = {
         "/pix",
     ),
     Screen.SAVINGS: ("Your rate and the terms are in Savings.", "Open Savings", "/savings"),
+    Screen.FEES: (
+        "Sending in one currency is free. A conversion has a fee, shown before you confirm.",
+        "Get a quote",
+        "/exchange",
+    ),
     Screen.PROFILE: ("You'll find that in your profile.", "Open Profile", "/profile"),
 }
+ACTION_DESCRIPTIONS = {
+    Action.SEND: "send {amount} to {names}",
+    Action.REQUEST: "ask {names} for {amount}",
+    Action.SPLIT: "split {amount}",
+    Action.SETTLE: "settle up",
+    Action.EXCHANGE: "exchange {amount}",
+    Action.RECURRING: "start a repeating transfer of {amount} to {names}",
+    Action.PIX: "make a Pix payment",
+    Action.SAVINGS_IN: "move {amount} into savings",
+    Action.SAVINGS_OUT: "take {amount} out of savings",
+}
+
+
+def create_confirmation_reply(instruction: Instruction) -> Reply:
+    description = ACTION_DESCRIPTIONS[instruction.action].format(
+        amount=instruction.format_amount(),
+        names=join_words(recipient.name for recipient in instruction.recipients),
+    )
+    return Reply(
+        ReplyKind.CLARIFICATION,
+        f"Just to check: do you want to {description}?",
+        options=(Option("Yes", "yes"), Option("No", "no")),
+        pending_slot=SlotName.ACTION,
+    )
+
+
+def create_order_reply(command_count: int, options: tuple[Option, ...]) -> Reply:
+    text = f"That's {command_count} payments, and I prepare one at a time. Which comes first?"
+    return Reply(ReplyKind.CLARIFICATION, text, options=options, pending_slot=SlotName.ACTION)
 
 
 def create_navigation_reply(screen: Screen) -> Reply:

@@ -19,6 +19,7 @@ from dito.assistant.dialogue.wording import (
     format_currency_name,
     join_words,
 )
+from dito.assistant.language.entities import FundingSource
 from dito.assistant.language.intents import Action
 from dito.assistant.language.names import NamedRecord
 from dito.assistant.language.slots import Slots
@@ -64,6 +65,10 @@ def _resolve_recipient(slots: Slots, wallet: Wallet, *, question: str) -> NamedR
 
 
 def _resolve_send(action: Action, slots: Slots, wallet: Wallet) -> Instruction:
+    if not slots.people and slots.funding == FundingSource("savings"):
+        raise ClarificationNeededError(
+            SlotName.RECIPIENT, "Who should get it?", options=(_create_savings_option(slots),)
+        )
     recipient = _resolve_recipient(slots, wallet, question="Who should get it?")
     value = money.resolve_value(slots.amount, question=f"How much should {recipient.name} get?")
     currency = money.resolve_currency(slots.currency or slots.source_currency, wallet)
@@ -90,6 +95,11 @@ def _resolve_send(action: Action, slots: Slots, wallet: Wallet) -> Instruction:
     schedules.require_immediate(slots, today=today, can_repeat=True)
     source = money.resolve_source_currency(slots.source_currency, wallet, currency=currency)
     return replace(instruction, source_currency=source)
+
+
+def _create_savings_option(slots: Slots) -> Option:
+    amount = slots.amount.value if slots.amount and slots.amount.value else "money"
+    return Option("My own balance", f"take {amount} out of savings")
 
 
 def _resolve_request(action: Action, slots: Slots, wallet: Wallet) -> Instruction:

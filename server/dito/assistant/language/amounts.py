@@ -6,7 +6,7 @@ from decimal import Decimal
 from dito.assistant.language.currencies import CURRENCIES_BY_NAME, PREFIX, SUBUNIT, SUBUNITS, UNIT
 from dito.assistant.language.entities import Amount, Currency, Quantity
 from dito.assistant.language.utterance import Span, Utterance, compile_pattern
-from dito.assistant.language.vocabulary import CLAUSE_END, COMMON_WORDS, NUMBER
+from dito.assistant.language.vocabulary import CLAUSE_END, NUMBER, is_common_word
 
 SCALES = {"hundred": 100, "k": 1000, "thousand": 1000, "grand": 1000, "m": 10**6, "million": 10**6}
 SCALE = f"(?:{'|'.join(SCALES)})"
@@ -29,14 +29,16 @@ AMOUNT_PATTERN = compile_pattern(
 MODIFIER_BEFORE = re.compile(
     r"(?:^| )(?:[-−+*/×x]|minus|negative|plus|point|half(?: of)?(?: the| an?)?|quarter(?: of)?"  # noqa: RUF001
     r"|double|twice|triple|couple(?: of)?|few|several|times|% of(?: the)?|percent of(?: the)?"
-    r"|all but|except|by|[345]\w\w of(?: the)?)$"
+    r"|all but|except|by|\d+(?:rd|th) of(?: the)?|\d/\d(?: of)?)$"
 )
 MODIFIER_AFTER = re.compile(
     r"(?:[-–+*/×x%]|percent|plus|minus|point|more|less|extra|twice|and an? (?:half|quarter)"  # noqa: RUF001
-    r"|1\W\d|3\W4)(?: |$)"
+    r"|[1-3]\W[2-4])(?: |$)"
 )
 COUNTED_WORDS = {"day", "days", "week", "weeks", "month", "months", "year", "times", "ways"}
 COUNTED_WORDS |= {"people", "friends", "drinks", "transactions", "payments", "things", "am"}
+COUNTED_WORDS |= {"books", "gifts", "cards", "nights", "dinners", "messages", "notes"}
+DIGIT_HOMOPHONES = {"to", "too", "for", "ate", "won", "tree"}
 COUNT_PREFIX = re.compile(r"(?:^| )(?:at|number|room|table|apartment|flat|last|past|top)$")
 
 
@@ -78,7 +80,7 @@ def _parse_amount(span: Span, group_symbol: str) -> Amount | Quantity:
     number = parse_number(span["number"] or "1", group_symbol=group_symbol)
     if number.value is None:
         return Amount(None, currency, number.problem, number.candidates)
-    if len(specific_codes) > 1 or _has_modifier(span):
+    if len(specific_codes) > 1 or _has_modifier(span) or _has_misheard_multiplier(span):
         return Amount(None, currency, "unclear")
 
     value = number.value * SCALES.get(span["scale"] or span["bare_scale"] or span["grand"], 1)
@@ -111,7 +113,7 @@ def _get_currencies(span: Span) -> list[Currency]:
 def _is_quantity(span: Span) -> bool:
     next_word = span.get_following_text().partition(" ")[0]
     is_counted_noun = next_word in COUNTED_WORDS or (
-        next_word.isalpha() and next_word not in COMMON_WORDS
+        next_word.isalpha() and not is_common_word(next_word)
     )
     return is_counted_noun or COUNT_PREFIX.search(span.get_preceding_text()) is not None
 
@@ -121,3 +123,9 @@ def _has_modifier(span: Span) -> bool:
         MODIFIER_BEFORE.search(span.get_preceding_text())
         or MODIFIER_AFTER.match(span.get_following_text())
     )
+
+
+def _has_misheard_multiplier(span: Span) -> bool:
+    """Dictation writes "four hundred" as "for hundred"."""
+    previous_word = span.get_preceding_text().rpartition(" ")[2]
+    return span[0].partition(" ")[0] in SCALES and previous_word in DIGIT_HOMOPHONES

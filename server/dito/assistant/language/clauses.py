@@ -5,7 +5,7 @@ from dataclasses import dataclass
 from enum import Enum, auto
 
 from dito.assistant.language.utterance import Utterance, compile_pattern
-from dito.assistant.language.vocabulary import PUNCTUATION, SEND_VERB
+from dito.assistant.language.vocabulary import COMMAND_VERB, PUNCTUATION, SEND_VERB
 
 
 class Mood(Enum):
@@ -21,14 +21,14 @@ class Clause:
     mood: Mood
 
 
-COMMAND_VERB = (
-    rf"(?:{SEND_VERB}|request(?:ing)?|ask|collect|charge|bill|invoice|split|divide|convert|exchange"
-    r"|swap|buy|sell|add|put|take|withdraw|deposit|save|settle|pix|make|set|change|owes?|schedule)"
-)
 POLITE_START = (
     r"(?:please|(?:can|could|would|will) you|(?:can|could|may) i|let (?:us|me)"
     r"|i (?:\S+ )?(?:want|need|would like|have to|wish))"
 )
+PAYMENT_NOUN = r"(?:payment|transfer|transaction|request)"
+THIRD_PARTY = r"(?:<person>|he|she|they|someone|somebody)"
+AUXILIARY = r"(?:will|would|can|could|is|are|wants?|plans?|going|about|to|just|also)"
+
 CLAUSE_START = compile_pattern(
     PUNCTUATION,
     r"but|so|because|cause|since(?! <date>| the)|although|though|before(?= i )|then",
@@ -38,7 +38,7 @@ CLAUSE_START = compile_pattern(
 )
 FILLER = (
     rf"(?:{PUNCTUATION}|and|but|so|then|now|also|ok|okay|oh|um|uh|hmm|well|hey|hi|hello|dito|yes"
-    r"|yeah|yep|no|wait|sorry|thanks|thank you|great|cool|actually|just|btw|anyway|<date>)"
+    r"|yeah|yep|no(?! way| need)|wait|sorry|thanks|thank you|great|cool|actually|just|btw|<date>)"
 )
 LEADING_FILLER = re.compile(rf"^(?:{FILLER}(?: |$))+")
 DIRECTIVE_START = re.compile(rf"(?:{POLITE_START}|{COMMAND_VERB}|i owe|<person> owes)(?!\S)")
@@ -47,9 +47,8 @@ INDIRECT_REQUEST = compile_pattern(
     r"(?:how|what) about|why (?:do not (?:you|we)|not)|(?:do not|never) forget to",
     r"(?:is it|would it be) (?:possible|ok|okay) (?:for (?:you|me) )?to|are you able to",
     r"(?:do|would) you mind|do you think you (?:can|could)|if you do not mind",
-    r"(?:was |am )?wonder(?:ing)? if (?:you|i) (?:can|could|would)|was hoping|what i (?:want"
-    r"|need) is",
-    r"(?:did not|have not|forgot to|almost forgot|just remembered)(?= (?:that )?i )",
+    r"(?:was |am )?wonder(?:ing)? if (?:you|i) (?:can|could|would)|was hoping",
+    r"what i (?:want|need|would like)(?: to do)? is|almost forgot",
     r"not (?:right )?(?:now|yet|today|away|at (?:this|the) (?:time|moment))(?= [^.!])",
     r"(?:be|get|it|money|payment|<amount>) (?:sent|paid|transferred|made|requested|moved)",
     r"(?:you|to|please) sent",
@@ -61,18 +60,25 @@ QUESTION = compile_pattern(
     r"^(?:can|could|will|would) (?:<person>|he|she|they)(?! please)",
     r"(?:know|wonder|wondering|check|see|tell me|sure|confirm|ask|ask <person>) (?:if|whether)",
     r"(?:know|tell me|show me|explain) (?:how|what|why|when|where|who)|how (?:much|many)",
-    r"^(?:if|suppose|imagine|say|unless) .*<amount>|can i afford|enough (?:\S+ )?to",
+    r"^(?:if|suppose|imagine|unless) .*<amount>|can i afford|enough (?:\S+ )?to",
+    r"(?:show|find|track|list|view|check|search|look up|look for|status of)(?: me)?"
+    rf" (?:my|the|that)(?: \S+){{0,2}} {PAYMENT_NOUN}",
 )
 REPORT = compile_pattern(
-    r"sent|paid|transferred|requested|asked|tried|trying|gave|received|charged|got(?! to)|made",
+    r"sent|paid|payed|transferred|requested|asked|tried|trying|gave|received|charged|made",
     r"spent|bought|sold|moved|converted|exchanged|owed|lent|borrowed|said|told|was|were|did|had",
-    r"used to|thought|already|usually|always|sometimes|might|noticed|saw|selected|withdrew",
-    r"there (?:is|are|seems)|remind me|reminder to|^(?:text|message|email|call)"
-    r"|tell <person> (?!to)\S+",
-    r"(?:<person>|he|she|they|someone|somebody) (?:(?:will|would|can|could|is|are|wants?|plans?"
-    rf"|going|about|to|just|also) )*(?:{SEND_VERB}|sends|pays|gives|request(?:s|ing)?|ask(?:s"
-    r"|ing)?)",
-    r"<person> owes <person>|thanks? (?:you )?for",
+    r"got(?! to)|used to|thought|already|usually|always|sometimes|might|noticed|saw|withdrew",
+    r"there (?:is|are|seems)|remind me|reminder to|^(?:text|message|email|call)",
+    r"tell <person> (?!to)\S+|<person> owes <person>|thanks? (?:you )?for|have been",
+    rf"{THIRD_PARTY} (?:{AUXILIARY} )*(?:{SEND_VERB}|sends|pays|gives)",
+    rf"{THIRD_PARTY} (?:{AUXILIARY} )*(?:request|ask)(?:s|ing)?",
+)
+# These describe a payment that already exists, whichever verb comes first.
+EXISTING_PAYMENT = compile_pattern(
+    rf"{PAYMENT_NOUN} .*(?:failed|pending|declined|arrived|bounced|stuck|missing|rejected|went)",
+    rf"^(?:(?:my|the|that) (?:\S+ )?)?{PAYMENT_NOUN} (?:(?:to|of|from) \S+ )*(?:was|has)",
+    rf"(?:refund|reverse|dispute|edit|change|update) my(?: \S+){{0,2}} {PAYMENT_NOUN}",
+    r"^i (?:send|pay|give|transfer) .*<frequency>",
 )
 # In "have Ana send me 60" and "Ana, send me 60" the other person is asked, not described.
 CAUSATIVE = compile_pattern(
@@ -84,35 +90,41 @@ MESSAGE_OBJECT = compile_pattern(
     r"send(?: <person>)? (?:an?|my|the|this)(?: \S+)? (?:text|message|email|photo|picture|location)"
 )
 NEGATION = compile_pattern(
-    r"not|never|no (?:need|longer|way)|^(?:please )?(?:stop|cancel|undo|reverse|avoid|refuse)",
-    rf"(?:to|you) (?:stop|cancel|undo|reverse)|(?:without|instead of|rather than) {COMMAND_VERB}",
-    r"nothing|nobody",
+    r"not|never|no (?:need|longer|way)|nothing|nobody|refuse|hold off",
+    r"(?:^|please |to |you )(?:stop|cancel|undo|reverse|avoid)",
+    rf"(?:without|instead of|rather than) {COMMAND_VERB}",
 )
+# The verb of "do not, under any circumstances, send" is in a later clause.
+OPEN_NEGATION = compile_pattern(r"(?:do not|never)(?: ever)?$")
 UNFULFILLED_INTENTION = compile_pattern(r"(?:wanted|meant|needed|intended) to .* but")
-COMMAND_VERB_PATTERN = compile_pattern(COMMAND_VERB, r"payment|transfer|want|need|like")
+COMMAND_CUE = compile_pattern(COMMAND_VERB, r"payment|transfer|want|need|like")
 DEBT_QUESTION = compile_pattern(r"^(?:i|<person>) (?:still )?owes? [^.,]*\?$")
 
 
 def split_clauses(utterance: Utterance) -> list[Clause]:
+    if utterance.matches(DEBT_QUESTION):
+        return [Clause(utterance, Mood.QUESTION)]
+    if utterance.contains(UNFULFILLED_INTENTION):
+        return [Clause(utterance, Mood.REPORT)]
     clauses: list[Clause] = []
-    is_report = utterance.contains(UNFULFILLED_INTENTION)
+    is_negation_open = False
     for words in utterance.split_before(CLAUSE_START):
         text = LEADING_FILLER.sub("", INDIRECT_REQUEST.sub("please", words.text))
-        mood = _classify_mood(text)
         continues_sentence = bool(clauses) and words.tokens[0].text in (",", ":", "then")
-        if utterance.matches(DEBT_QUESTION):
-            mood = Mood.QUESTION
-        elif mood is Mood.DIRECTIVE and (is_report and not clauses):
-            mood = Mood.REPORT
-        elif mood is Mood.DIRECTIVE and continues_sentence and not DIRECTIVE_START.match(text):
-            mood = clauses[-1].mood if _has_content(clauses[-1]) else mood
+        is_negation_open = continues_sentence and (
+            is_negation_open or clauses[-1].words.contains(OPEN_NEGATION)
+        )
+        mood = Mood.NEGATION if is_negation_open else _classify_mood(text)
+        if mood is Mood.DIRECTIVE and continues_sentence and not DIRECTIVE_START.match(text):
+            mood = _get_inherited_mood(clauses[-1])
         clauses.append(Clause(words, mood))
     return clauses
 
 
-def _has_content(clause: Clause) -> bool:
-    """A bare "not now," or "no," does not govern the rest of its sentence."""
-    return clause.words.contains(COMMAND_VERB_PATTERN) or clause.mood is not Mood.NEGATION
+def _get_inherited_mood(previous: Clause) -> Mood:
+    """A bare "not now," does not govern the rest of its sentence."""
+    is_bare_negation = previous.mood is Mood.NEGATION and not previous.words.contains(COMMAND_CUE)
+    return Mood.DIRECTIVE if is_bare_negation else previous.mood
 
 
 def _classify_mood(text: str) -> Mood:
@@ -120,11 +132,11 @@ def _classify_mood(text: str) -> Mood:
         return Mood.QUESTION
     if NEGATION.search(text):
         return Mood.NEGATION
-    if MESSAGE_OBJECT.search(text):
+    if MESSAGE_OBJECT.search(text) or EXISTING_PAYMENT.search(text):
         return Mood.REPORT
     report = REPORT.search(CAUSATIVE.sub("request", text))
     if report is None:
         return Mood.DIRECTIVE
     # The first verb decides: "send Ana the 50 I borrowed" is a command.
-    is_command_first = COMMAND_VERB_PATTERN.search(report.string[: report.start()].rstrip())
+    is_command_first = COMMAND_CUE.search(report.string[: report.start()].rstrip())
     return Mood.DIRECTIVE if is_command_first else Mood.REPORT

@@ -3,18 +3,19 @@
 from dataclasses import dataclass
 from datetime import date
 
-from dito.assistant.language.clauses import COMMAND_VERB, Clause, Mood
+from dito.assistant.language.certainty import count_unknown_words, is_uncertain
+from dito.assistant.language.clauses import Clause, Mood
 from dito.assistant.language.entities import Amount, Mention, PixTarget
 from dito.assistant.language.intents import Action, Intent, classify_intent
 from dito.assistant.language.slots import (
     Slots,
-    count_unknown_words,
     extract_slots,
     names_other_account,
 )
 from dito.assistant.language.utterance import Utterance, compile_pattern
-from dito.assistant.language.vocabulary import PUNCTUATION
+from dito.assistant.language.vocabulary import COMMAND_VERB, PUNCTUATION
 
+ACTIONS_WITHOUT_RECIPIENT = {Action.EXCHANGE, Action.SAVINGS_IN, Action.SAVINGS_OUT}
 SEGMENT_START = compile_pattern(PUNCTUATION, r"and|then|also|plus|but|actually|no|sorry|i mean")
 EDGE_CONNECTOR = compile_pattern(rf"{PUNCTUATION}|and|then|also|plus|but|another")
 CORRECTION = compile_pattern(
@@ -25,13 +26,19 @@ BACK_REFERENCE = compile_pattern(r"it|that|this|same|the (?:money|payment|transf
 PRONOUN = compile_pattern(r"him|her(?! name)|them|he|she")
 ADDITION = compile_pattern(r"^(?:and|add|include|plus|also)|too|as well")
 REMOVAL = compile_pattern(r"(?:remove|without|drop|except|exclude) <person>")
-VERB = compile_pattern(COMMAND_VERB)
-OWN_EXPENSE = compile_pattern(r"i(?: just| have| already)? (?:paid|spent|covered|got|bought)")
+VERB = compile_pattern(r"i owe", COMMAND_VERB)
+OWN_EXPENSE = compile_pattern(
+    r"i(?: just| have| already)? (?:paid|spent|covered|got|bought)",
+    r"(?:it|that|total|bill) was <amount>",
+)
 OTHER_PAYER = compile_pattern(
     r"(?:<person>|he|she|they)(?: just| has| already)? (?:paid|spent|covered|bought)",
     r"paid(?: for)? by (?!me)\S+",
 )
-UNEQUAL_SPLIT = compile_pattern(r"%|percent|shares|unevenly|unequally|each|apiece|per person")
+UNEQUAL_SPLIT = compile_pattern(
+    r"%|\d+/\d+(?<!50/50)|percent|shares|unevenly|unequally|each|apiece|per person"
+)
+FURTHER_PAYMENT = compile_pattern(r"^(?:and|also|then) pay (?:the|my|rent)")
 REVERSED_DIRECTION = compile_pattern(r"(?<!<note> )from <person>")
 NOT_ENTITY_OR_FILLER = compile_pattern(
     rf"(?!(?:<\w+>|{PUNCTUATION}|please|thanks|ok|okay|to|from|for|in|on|with|and|my|the|just|only"
@@ -48,6 +55,19 @@ class Command:
     slots: Slots
     # The command in the user's words, complete enough to be sent again on its own.
     text: str
+
+    def is_complete(self) -> bool:
+        """Return whether the command has an action, an amount and a destination."""
+        if self.intent is None:
+            return False
+        slots = self.slots
+        has_destination = (
+            self.intent.action in ACTIONS_WITHOUT_RECIPIENT or slots.people or slots.tab
+        )
+        return bool(slots.pix_target or (slots.amount and has_destination))
+
+    def has_values(self) -> bool:
+        return bool(self.slots.amount or self.slots.people or self.slots.tab)
 
     def is_correction(self) -> bool:
         return self.words.contains(CORRECTION)
@@ -71,6 +91,9 @@ class Command:
         """Keep "book a table for 4" from answering "How much?"."""
         allowed_count = 2 if self.slots.currency or self.slots.people else 0
         return count_unknown_words(self.words) > allowed_count
+
+    def is_uncertain(self) -> bool:
+        return is_uncertain(self.words)
 
     def names_other_account(self) -> bool:
         return names_other_account(self.words)
@@ -130,8 +153,12 @@ def _starts_new_command(current: Utterance, segment: Utterance) -> bool:
         )
     if segment.get_entity(PixTarget) and current.get_entity(PixTarget):
         return True
+    if current_amount and segment.contains(FURTHER_PAYMENT):
+        return True
     if not (current_intent and intent and intent.is_explicit) or intent == current_intent:
         return False
+    if current_intent.action is Action.EXCHANGE and _has_target(segment):
+        return True
     is_self_contained = intent.action not in (Action.SEND, Action.REQUEST, Action.SPLIT)
     return (_has_target(current) and _has_target(segment)) or (
         is_self_contained and bool(current_amount or _has_target(current))

@@ -26,6 +26,7 @@ class Screen(Enum):
     PIX = auto()
     SAVINGS = auto()
     PROFILE = auto()
+    FEES = auto()
 
 
 FILLER = compile_pattern(
@@ -74,7 +75,7 @@ OPTION_NUMBER = re.compile(
 SCREEN_RULES: tuple[tuple[re.Pattern[str], Screen], ...] = (
     (
         compile_pattern(
-            r"(?:pause|resume|stop|cancel|delete|skip|edit|end)(?: \S+){0,4}"
+            r"(?:pause|resume|stop|cancel|delete|skip|edit|end|change my)(?: \S+){0,4}"
             r" (?:recurring|scheduled|schedule|<frequency>|repeating|standing)"
         ),
         Screen.RECURRING,
@@ -98,6 +99,10 @@ SCREEN_RULES: tuple[tuple[re.Pattern[str], Screen], ...] = (
     (
         compile_pattern(r"(?:create|start|new|open an?|make an?|leave)(?: \S+){0,3} (?:tab|<tab>)"),
         Screen.TABS,
+    ),
+    (
+        compile_pattern(r"(?:what (?:is|are) (?:the|your)|is there a|any) fees?|it cost to"),
+        Screen.FEES,
     ),
     (compile_pattern(r"scan|qr|pay in brazil|set up pix"), Screen.PIX),
     (compile_pattern(r"savings terms|(?:open|eligible for) savings"), Screen.SAVINGS),

@@ -42,23 +42,26 @@ SOMEONE = r"(?:<person>|him|her|them|someone|somebody|(?:a|my) friend)"
 OWN_SAVINGS = (
     r"(?:(?:my|our)(?: dito)? savings?(?: account| balance| pot)?|(?:the )?savings(?! account))"
 )
+DETERMINERS = r"(?: in| all| of| my| some| from| to| into| for)*"
+# In "pay her request" and "on request", the request is not the user's.
+OWN_REQUEST = r"(?<!'s )(?<!his )(?<!her )(?<!their )(?<!pay )(?<!per )(?<!on )request(?:ing)?"
 
 SETTLE = compile_pattern(
-    rf"settle(?: up|$|{GAP} (?:<tab>|<person>|tabs?|debts?|balance))|(?:square|even) (?:up"
-    r"|things up)",
+    rf"settle(?: up|$|{GAP} (?:<tab>|<person>|tabs?|debts?|balance))",
+    r"(?:square|even)(?: things)? up",
     r"(?:pay|clear|close)(?: off| up| out)?(?: what i owe| my (?:share|part|debts?))?"
     r"(?: in| on| of)?(?: the| my| our)? <tab>",
-    r"pay(?: back)? <person>(?: back)? (?:what|everything|all) i owe",
+    rf"{SEND_VERB}(?: back)? <person>(?: back)? (?:what|everything|all) i owe",
 )
 PIX = compile_pattern(
     rf"<pix>|^pix$|pix(?: <person>)? {VALUE}|(?:via|by|with|using|through|over) pix",
     rf"(?:{SEND_VERB}|make|do)(?: an?)?(?: <amount>)? pix|pix (?:payment|transfer|to)",
 )
 SPLIT = compile_pattern(
-    rf"(?:split(?:ting)?|divide|divvy){GAP} (?:{MONEY}|<person>|<tab>|<party>|bill|check|cost"
-    r"|expense)",
-    r"^split$|share (?:the |a )?(?:<amount>|bill|cost|expense)|go (?:halves|dutch)",
-    rf"(?:add|put|log|record|charge|enter){GAP} (?:<tab>|(?:an? |the )?expense|(?:to|on) \S+ tab)",
+    rf"(?:split(?:ting)?|divide|divvy){GAP} (?:{MONEY}|<person>|<tab>|<party>)",
+    r"(?:split|share) (?:the |an? )?(?:<amount>|bill|check|cost|expense)",
+    r"^split$|go (?:halves|dutch)",
+    rf"(?:add|put|log|record|charge|enter){GAP} (?:<tab>|expense|(?:to|on) \S+ tab)",
     r"<amount> .*(?:to|on|in|into) (?:the |my |our )?<tab>",
 )
 SAVINGS_OUT = compile_pattern(
@@ -73,51 +76,51 @@ SAVINGS_IN = compile_pattern(
     r"(?:put|set) <amount> (?:aside|away)",
 )
 EXCHANGE = compile_pattern(
-    r"(?:convert|exchange|swap|sell|trade)(?: in| all| of| my| some| from| to| into"
-    rf"| for)* {VALUE}",
+    rf"(?:convert|exchange|swap|sell|trade){DETERMINERS} (?:<amount>|<currency>)",
     r"(?:convert|exchange|swap|change)(?: my| some)? (?:money|currency|currencies|funds|cash)",
-    r"(?:buy|purchase)(?: me| some)? (?:<amount>|<currency>)|get me <amount>$|^(?:convert"
-    r"|exchange)$",
-    r"(?:make|do) (?:an?|the)(?: currency)? (?:exchange|conversion)",
-    rf"(?:change|turn|switch|move|transfer)(?: all| of| my| some)* {VALUE}{GAP}"
+    r"(?:buy|purchase|get me)(?: me| some)? (?:<amount>|<currency>)"
+    r"(?:$| (?:with|from|using|<funding>|<note>)|(?: worth)? (?:of|in|for) <currency>)",
+    r"(?:make|do) (?:an?|the)(?: currency)? (?:exchange|conversion)|^(?:convert|exchange)$",
+    rf"(?:change|turn|switch|move|transfer){DETERMINERS} {VALUE}{GAP}"
     r" (?:to|into|for)(?: my)? <currency>",
 )
+OTHER_PARTY_RECEIVES = compile_pattern(
+    r"<person> (?:to|should|will|must|can|(?:is|needs|wants|has) to)"
+    r" (?:receive|borrow|collect|get|have|be (?:paid|sent|receiving|getting))",
+    r"let <person> (?:borrow|have)",
+)
 REQUEST = compile_pattern(
-    rf"(?<!'s )(?<!his )(?<!her )(?<!their )request(?:ing)?(?! (?:that )?you){GAP}"
-    rf" (?:{MONEY}|{SOMEONE}|it)",
-    rf"(?:{MONEY}|<person>)(?: \S+){{0,4}}? (?<!'s )(?<!his )(?<!her )(?<!their )request(?:ing"
-    r"|ed)?",
+    rf"{OWN_REQUEST}(?! (?:that )?you){GAP} (?:{MONEY}|{SOMEONE}|it)",
+    rf"(?:{MONEY}|<person>)(?: is)?(?: an?)? request|be requested",
+    rf"(?:{MONEY}|person|<person>){GAP} (?:to|am|be) {OWN_REQUEST}",
     r"(?:^|to |(?:make|send|create|do|start) (?:it )?a )request$",
-    rf"(?:collect|borrow|receive|recover|claim|ask for|asking for){GAP} {MONEY}|collect from",
+    rf"(?:collect|borrow|receive|recover|claim|ask(?:ing)? for){GAP} {MONEY}|collect from",
     rf"(?:charge|bill|invoice) (?:{SOMEONE}|<amount> to <person>)",
     rf"ask(?:ing)? (?:{SOMEONE} (?:for|{VALUE}|to (?:{SEND_VERB}|chip in))|{VALUE} from)",
-    rf"{SEND_VERB}(?: {SOMEONE})? (?:an?|the)(?: <amount>)? (?:invoice|bill(?= for| to| of))",
+    rf"send(?: {SOMEONE})? (?:an?|the)(?: <amount>)? (?:invoice|bill|reminder)",
     rf"(?:{SOMEONE}|he|she|they|friend|who)(?: still| also)? owes? (?:me|us|<amount>)",
-    rf"{SEND_VERB} (?:me|us) (?:back|(?:\S+ )?{MONEY}(?! (?:history|details|list)))|(?:pay|repay"
-    r"|reimburse) me",
-    rf"{SEND_VERB}{GAP} {MONEY}{GAP} to (?:me|us)|(?:get|be) paid(?! to)(?<!will be paid)",
+    rf"{SEND_VERB} (?:me|us) (?:back|(?:\S+ )?{MONEY}(?! (?:history|details|list)))",
+    rf"(?:pay|repay|reimburse|refund) me|{SEND_VERB}{GAP} {MONEY}{GAP} to (?:me|us)",
+    r"i(?: \S+)? (?:want|need|like) to (?:get|be) paid",
     rf"(?:get|need|want|take|pull) (?:\S+ )?{MONEY}(?: back)?(?: <note>)? (?:from|off) <person>",
-    rf"(?:have|get|make|tell|remind|need|want) {SOMEONE} (?:to )?{SEND_VERB}",
+    rf"(?:have|get|make|tell|remind|need|want|like) {SOMEONE} (?:to )?{SEND_VERB}",
     rf"^<person> (?:(?:should|must|needs to|has to) )?{SEND_VERB}",
 )
 SEND = compile_pattern(
-    rf"(?<!a )(?<!the )(?<!this )(?<!private )(?:{SEND_VERB}|deposit){GAP} (?:{MONEY}|it|some"
-    r"|that)",
+    rf"(?<!a )(?<!the )(?<!this )(?<!private )(?:{SEND_VERB}|deposit){GAP}"
+    rf" (?:{MONEY}|it|some|that|everything|usual|half)",
     rf"{SEND_VERB}(?: back| over| to| at| <funding>)* {SOMEONE}(?! (?:an?|my|the|this|your) )",
-    r"i(?: still| also)? owe (?:<person>|him|her|them|<amount>)|(?:^|to )(?:pay|transfer|send)$",
-    r"pay <note>|pay for",
+    r"i(?: still| also)? owe (?:<person>|him|her|them|<amount>)",
+    r"(?:^|to )(?:pay|transfer|send)$|pay <note>|pay for",
 )
 IMPLIED_SEND = compile_pattern(
     r"(?:make|making|do|doing|initiate|start|schedule|set up|create|process|complete|arrange|need"
     rf"|want|like|have|with|perform|put in|help|new){GAP} (?:payment|transfer)",
     r"(?:make|making|do|start|set up|create)(?: an?| the| another)?(?: \S+)? transaction",
-    r"(?:payment|transfer|transaction) .*(?:<person>|<amount>)|^(?:an? )?(?:\S+ )?(?:payment"
-    r"|transfer)$",
-    r"(?:<amount>|money) (?:to be )?(?:sent|transferred|paid)|to be (?:sent|transferred)|(?:you"
-    r"|to) sent",
-    r"^<amount>(?: <note>)? to <person>|(?:want|like|need) <person> to (?:have|get|receive)"
-    r" <amount>",
-    r"transferring|to transfer",
+    r"(?:payment|transfer|transaction) .*(?:<person>|<amount>)",
+    r"^(?:an? )?(?:\S+ )?(?:payment|transfer)$|transferring|to transfer",
+    r"(?:<amount>|money) (?:sent|transferred|paid)|be (?:sent|transferred)|(?:you|to) sent",
+    r"^<amount>(?: <note>)? to <person>",
 )
 IMPLIED_REQUEST = compile_pattern(r"^<amount>(?: <note>)? from <person>")
 IMPLIED_RECURRING = compile_pattern(
@@ -132,6 +135,7 @@ ACTION_RULES: tuple[tuple[re.Pattern[str], Intent], ...] = (
     (SETTLE, Intent(Action.SETTLE)),
     (PIX, Intent(Action.PIX)),
     (SPLIT, Intent(Action.SPLIT)),
+    (OTHER_PARTY_RECEIVES, Intent(Action.SEND)),
     (REQUEST, Intent(Action.REQUEST)),
     (IMPLIED_RECURRING, Intent(Action.RECURRING)),
     (EXCHANGE, Intent(Action.EXCHANGE)),

@@ -15,6 +15,7 @@ from dito.assistant.language.vocabulary import (
     SEND_VERB,
     TITLE,
     WORD,
+    is_common_word,
 )
 
 MAX_NAME_WORD_COUNT = 8
@@ -59,6 +60,7 @@ UNKNOWN_NAME_PATTERNS = tuple(
             r"(?= for | back| to | send| pay)",
         ),
         (r"(?:pay|reimburse|repay|owe)(?: back)? ", CLAUSE_END),
+        (r"(?:<amount> (?:and|,)|send|pay|ask) ", r"(?=(?: <person>)? <amount>)"),
         (rf"{SEND_VERB} ", rf"(?= (?:some |a )?{MONEY_NOUN})"),
         (r"(?:^|did |does |has |[.,] )", r"(?= (?:owes?|pay me|paid me|send me|sent me)(?!\S))"),
     )
@@ -73,7 +75,12 @@ QUALIFIED_PERSON = compile_pattern(
     rf"(?:(?:my|our|the) )?(?:(?:{TITLE}|{RELATION}|dear|good|best|contact|named|called) )+"
     r"(?:, )?<person>|(?:my|our) <person>"
 )
-RELATIVE_OF_PERSON = compile_pattern(rf"<person> 's (?:{RELATION}|<person>)")
+# These name someone by their relation to a contact, so the contact is not the recipient.
+RELATIVE_OF_PERSON = compile_pattern(
+    rf"<person> 's (?:{RELATION}|<person>|company|team|shop|office)",
+    rf"(?:{RELATION}|<person>) of <person>",
+    r"(?:other|another|different|(?:everyone|everybody|anyone|all) (?:but|except)) <person>",
+)
 RELATION_PATTERN = re.compile(RELATION)
 GENERIC_RELATIONS = {"friend", "pal", "buddy", "mate", "relative"}
 
@@ -153,7 +160,7 @@ def _get_source_text(span: Span, group: str | int) -> str:
 
 
 def _is_possible_name(word: str) -> bool:
-    is_known_word = word in COMMON_WORDS or word in GENERIC_RELATIONS or word in CURRENCIES_BY_NAME
+    is_known_word = is_common_word(word) or word in GENERIC_RELATIONS or word in CURRENCIES_BY_NAME
     return word.replace("'", "").isalpha() and word != "'s" and not is_known_word
 
 

@@ -117,4 +117,4 @@ def _is_identifying_word(record: NamedRecord, word: str) -> bool:
         return word in ("mom", "dad", "grandma", "grandpa") and "'s" not in name_words
     if word in COMMON_WORDS:
         return word == name_words[0] and word not in ("the", "my", "a", "an", "our")
-    return word.isalpha() and len(word) > 1
+    return word[0].isalpha() and len(word) > 1

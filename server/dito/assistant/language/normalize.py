@@ -166,6 +166,8 @@ def _convert_number_words(tokens: list[Token]) -> list[Token]:
     converted = list(tokens)
     for number in reversed(numbers):
         first, last = tokens[number.start], tokens[number.end - 1]
-        if first is not last or first.text not in CONTEXTUAL_NUMBER_WORDS:
+        # The "one" of "one fifty" is part of an amount.
+        is_digit = first.text == "one" and number.end in {item.start for item in numbers}
+        if first is not last or is_digit or first.text not in CONTEXTUAL_NUMBER_WORDS:
             converted[number.start : number.end] = [Token(number.text, first.start, last.end)]
     return converted

@@ -5,7 +5,7 @@ from datetime import date
 
 from dito.assistant.language import mentions, phrases
 from dito.assistant.language.amounts import tag_amounts
-from dito.assistant.language.clauses import COMMAND_VERB_PATTERN, Mood, split_clauses
+from dito.assistant.language.clauses import COMMAND_CUE, Mood, split_clauses
 from dito.assistant.language.commands import PRONOUN, Command, extract_commands
 from dito.assistant.language.conversation import Screen, Signal, classify_screen, classify_signal
 from dito.assistant.language.currencies import tag_currencies
@@ -83,7 +83,7 @@ def parse_message(text: str, context: ParsingContext) -> ParsedMessage:
         screen=classify_screen(words),
         signal=classify_signal(words),
         has_negated_command=any(
-            clause.mood is Mood.NEGATION and clause.words.contains(COMMAND_VERB_PATTERN)
+            clause.mood is Mood.NEGATION and clause.words.contains(COMMAND_CUE)
             for clause in clauses
         ),
         has_report=any(clause.mood is Mood.REPORT for clause in clauses),

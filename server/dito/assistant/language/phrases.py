@@ -25,7 +25,8 @@ PARTY_SIZE = compile_pattern(
 
 NOTE_END = (
     rf"(?:{PUNCTUATION}|<amount>|<tab>|<funding>|<duration>|<pix>|<party>|<note>"
-    r"|please|thanks|thank|now|asap|instead|actually|but|because|then|each|if|when|until|starting"
+    r"|please|thanks|thank|now|asap|instead|actually|but|so|because|then|each|if|when|until"
+    r"|starting"
     r"|(?:to|from|with|between|among|into|in|on)(?: the| my| our)?"
     r" (?:<person>|<tab>|<currency>|<pix>|<date>|savings|me|him|her|them)"
     rf"|(?:for|of) <amount>|(?:and|or|plus) (?:<amount>|<person>|{SEND_VERB}|request|ask|split"

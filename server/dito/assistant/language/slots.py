@@ -3,6 +3,7 @@
 from dataclasses import dataclass
 from datetime import date
 
+from dito.assistant.language.certainty import count_unknown_words
 from dito.assistant.language.entities import (
     Amount,
     Currency,
@@ -18,7 +19,6 @@ from dito.assistant.language.entities import (
     TabName,
 )
 from dito.assistant.language.utterance import Utterance, compile_pattern
-from dito.assistant.language.vocabulary import COMMON_WORDS
 
 
 @dataclass(frozen=True)
@@ -79,9 +79,7 @@ BETWEEN = compile_pattern(r"between|among")
 # In "20 to Ana for lunch with Sam", Sam is not a recipient.
 COMPANION = compile_pattern(r"(?<=<note> )with <person>(?: (?:and|,) <person>)*")
 PRIMARY_PERSON = compile_pattern(r"(?:to|from|pay|send|ask|owe) <person>|<person> owes")
-ALLOWED_SAVINGS_WORDS = compile_pattern(
-    r"savings? (?:account|balance|pot)|stash|stick|throw|pull|grab|bring"
-)
+SAVINGS_ACCOUNT = compile_pattern(r"savings? (?:account|balance|pot)")
 OTHER_ACCOUNT = compile_pattern(r"accounts?|checking|bank|card|between|other")
 
 
@@ -114,16 +112,12 @@ def extract_slots(words: Utterance, *, today: date) -> Slots:
 
 def names_other_account(words: Utterance) -> bool:
     """Return whether a savings command involves an account outside the wallet."""
-    words = words.remove(ALLOWED_SAVINGS_WORDS)
+    words = words.remove(SAVINGS_ACCOUNT)
     return (
         words.contains(OTHER_ACCOUNT)
         or FundingSource("external") in words.get_entities(FundingSource)
         or count_unknown_words(words) > 0
     )
-
-
-def count_unknown_words(words: Utterance) -> int:
-    return sum(token.text.isalpha() and token.text not in COMMON_WORDS for token in words.tokens)
 
 
 def _get_false_if(condition: bool) -> bool | None:

@@ -1,0 +1,58 @@
+"""Detect commands with wording that no rule accounts for.
+
+The clause stage rejects wording that is known not to be a command. This stage is the reverse: a
+command is certain only if its wording is known to be one. The assistant asks before preparing an
+uncertain command, so an unforeseen sentence costs a question instead of a wrong Proposal.
+"""
+
+from dito.assistant.language.clauses import CLAUSE_START, INDIRECT_REQUEST
+from dito.assistant.language.entities import Amount, Mention
+from dito.assistant.language.utterance import Utterance, compile_pattern
+from dito.assistant.language.vocabulary import COMMAND_VERB, MONEY_NOUN, is_common_word
+
+# The words that may precede a command's verb, as in "could you also help me to".
+FRAME_WORDS = frozenset(
+    """
+    a able actually again ahead alright already also am an and another anyway are assist assistance
+    awesome bank be because before btw but can contact cool could day dito do finally first for
+    forgot from fund gladly go going good got great has have hello help helping her hey hi him his
+    hmm hope hoping i if immediately in individual instead interested is it just kindly last lastly
+    let like looking love may maybe me meanwhile more much must my name need needed needing needs
+    next nice no now of oh ok okay one only perfect perhaps person plan planning please pls possibly
+    prefer private privately proceed quick quickly rather ready really receiver recipient remember
+    remembered right say shall should simply so sorry still sure thank thanks that the then thing
+    think this time to too total try uh um up urgently us very wait want wanted we well who whom
+    will wish with would yeah yep yes yo you your yup
+    """.split()  # noqa: SIM905
+)
+HEAD = compile_pattern(
+    COMMAND_VERB,
+    MONEY_NOUN,
+    r"making|do|doing|get|use|initiate|start|create|process|complete|perform|arrange|tell|remind",
+    r"pull|log|record|turn|trade|share|square|stash|borrow|receive|purchase|switch|top",
+)
+
+
+def is_uncertain(words: Utterance) -> bool:
+    clauses = [
+        clause
+        for clause in words.remove(INDIRECT_REQUEST).split_before(CLAUSE_START)
+        if any(isinstance(token.entity, Amount | Mention) for token in clause.tokens)
+    ]
+    amount = words.get_entity(Amount)
+    # A number without a currency may be a time or a count, so nothing near it may be unknown.
+    is_bare_number = amount is not None and amount.currency is None
+    return any(
+        _has_unknown_frame(clause) or (is_bare_number and count_unknown_words(clause) > 0)
+        for clause in clauses
+    )
+
+
+def count_unknown_words(words: Utterance) -> int:
+    return sum(token.text.isalpha() and not is_common_word(token.text) for token in words.tokens)
+
+
+def _has_unknown_frame(clause: Utterance) -> bool:
+    head = clause.find_span(HEAD)
+    frame = head.get_preceding_text().split() if head else []
+    return any(word.isalpha() and word not in FRAME_WORDS for word in frame)
