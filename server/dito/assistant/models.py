@@ -2,7 +2,7 @@ from django.db import models
 
 from dito.accounts.models import User
 from dito.assistant.dialogue.state import ReplyKind
-from dito.assistant.language.questions import Topic
+from dito.assistant.language.topics import Topic
 from dito.core.models import BaseModel
 from dito.proposals.models import Proposal
 

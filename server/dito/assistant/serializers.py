@@ -1,7 +1,7 @@
 from rest_framework import serializers
 
 from dito.assistant.dialogue.state import ReplyKind
-from dito.assistant.language.questions import Topic
+from dito.assistant.language.topics import Topic
 from dito.assistant.models import MessageRole
 from dito.core.pagination import build_page_serializer
 from dito.core.serializers import ActionSerializer, ApiSerializer, CurrencyField

@@ -5,7 +5,8 @@ from dito.accounts.models import User
 from dito.assistant.answers import activity, balances, rates
 from dito.assistant.dialogue.replies import UNSUPPORTED
 from dito.assistant.dialogue.state import Reply, Wallet
-from dito.assistant.language.questions import Question, Topic
+from dito.assistant.language.questions import Question
+from dito.assistant.language.topics import Topic
 
 ANSWERERS: dict[Topic, Callable[[User, Question, Wallet], Reply]] = {
     Topic.BALANCE: balances.answer_balance,

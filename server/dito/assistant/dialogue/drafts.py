@@ -4,6 +4,7 @@ from dataclasses import fields, replace
 
 from dito.assistant.dialogue.state import DialogueState, Draft, SlotName
 from dito.assistant.language.commands import Command
+from dito.assistant.language.currencies import DOLLAR_CODES
 from dito.assistant.language.entities import Currency, Person
 from dito.assistant.language.intents import Action
 from dito.assistant.language.slots import Slots
@@ -24,14 +25,19 @@ def apply_command(command: Command, state: DialogueState) -> Draft | None:
     ):
         slots = replace(slots, people=(state.last_person,))
     if state.draft and _continues_draft(command, state.draft, state):
-        action = _select_action(command, state.draft)
+        action = _check_direction(_select_action(command, state.draft), command)
         return Draft(action, _merge_slots(action, state.draft.slots, slots, command, state))
     if command.intent is None:
         is_bare_payment = command.has_only_values() and slots.amount and slots.people
         return Draft(None, slots) if is_bare_payment else None
-    is_contradictory = command.intent.action is Action.SEND and command.has_reversed_direction()
-    new_action = None if is_contradictory and len(slots.people) == 1 else command.intent.action
-    return Draft(new_action, _merge_slots(new_action, EMPTY_SLOTS, slots, command, DialogueState()))
+    action = _check_direction(command.intent.action, command)
+    return Draft(action, _merge_slots(action, EMPTY_SLOTS, slots, command, DialogueState()))
+
+
+def _check_direction(action: Action | None, command: Command) -> Action | None:
+    """Return None, which asks for the direction, for a send that is "from" its recipient."""
+    is_contradictory = command.has_reversed_direction() and len(command.slots.people) == 1
+    return None if action is Action.SEND and is_contradictory else action
 
 
 def _continues_draft(command: Command, draft: Draft, state: DialogueState) -> bool:
@@ -118,9 +124,7 @@ def _assign_payment_currency(slots: Slots, pending_slot: SlotName | None) -> Slo
             slots, currency=None, source_currency=slots.source_currency or slots.currency
         )
     target, currency = slots.target_currency, slots.currency
-    if (target and currency and target.code != currency.code and not currency.is_generic) or (
-        target and currency and target.code not in (currency.code, "CAD", "AUD")
-    ):
+    if target and currency and not _can_name(currency, target):
         # "50 dollars in euros" names what the user pays, not what the recipient gets.
         return replace(
             slots,
@@ -130,6 +134,10 @@ def _assign_payment_currency(slots: Slots, pending_slot: SlotName | None) -> Slo
             target_currency=None,
         )
     return replace(slots, currency=target or currency, target_currency=None)
+
+
+def _can_name(name: Currency, currency: Currency) -> bool:
+    return name.code == currency.code or (name.is_generic and currency.code in DOLLAR_CODES)
 
 
 def _assign_exchange_sides(old: Slots, new: Slots, pending_slot: SlotName | None) -> Slots:

@@ -6,7 +6,8 @@ from datetime import date
 from dito.assistant.dialogue.references import resolve_person, resolve_tab
 from dito.assistant.dialogue.state import Wallet
 from dito.assistant.language.parser import ParsedMessage
-from dito.assistant.language.questions import Question, Topic, extract_question
+from dito.assistant.language.questions import Question, extract_question
+from dito.assistant.language.topics import Topic
 from dito.assistant.language.utterance import compile_pattern
 from dito.assistant.language.vocabulary import PUNCTUATION
 

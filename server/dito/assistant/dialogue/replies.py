@@ -4,7 +4,7 @@ from dito.assistant.dialogue.state import Instruction, Link, Option, Reply, Repl
 from dito.assistant.dialogue.wording import join_words
 from dito.assistant.language.conversation import Screen
 from dito.assistant.language.intents import Action
-from dito.assistant.language.questions import Topic
+from dito.assistant.language.topics import Topic
 
 CAPABILITIES = (
     "I can send, request, split and exchange money, set up repeating transfers, pay by Pix, "

@@ -38,7 +38,10 @@ def require_immediate(slots: Slots, *, today: date, can_repeat: bool = False) ->
 
 def resolve_schedule(slots: Slots, *, today: date) -> Schedule:
     frequency = slots.frequency
-    if frequency is None or frequency.unit == "unsupported":
+    if frequency and frequency.unit == "unclear":
+        options = (ONCE_OPTION, *FREQUENCY_OPTIONS)
+        raise ClarificationNeededError(SlotName.SCHEDULE, "Once, or repeating?", options=options)
+    if frequency is None or (frequency.unit != "weekly" and frequency.unit != "monthly"):
         text = "How often?" if frequency is None else "Transfers repeat weekly or monthly. Which?"
         raise ClarificationNeededError(SlotName.SCHEDULE, text, options=FREQUENCY_OPTIONS)
     start_date = slots.start_date or today

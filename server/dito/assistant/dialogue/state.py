@@ -11,8 +11,9 @@ from dito.assistant.language.entities import Person, PixTarget
 from dito.assistant.language.intents import Action
 from dito.assistant.language.names import NamedRecord
 from dito.assistant.language.parser import ParsingContext
-from dito.assistant.language.questions import Question, Topic
+from dito.assistant.language.questions import Question
 from dito.assistant.language.slots import Slots
+from dito.assistant.language.topics import Topic
 from dito.core.money import format_money
 
 

@@ -23,7 +23,8 @@ from dito.assistant.language.conversation import Screen, Signal
 from dito.assistant.language.entities import Person
 from dito.assistant.language.intents import Action
 from dito.assistant.language.parser import ParsedMessage, parse_message
-from dito.assistant.language.questions import Question, Topic, extract_question
+from dito.assistant.language.questions import Question, extract_question
+from dito.assistant.language.topics import Topic
 
 
 @dataclass(frozen=True)
@@ -59,10 +60,12 @@ def _is_navigation(message: ParsedMessage) -> bool:
 def _is_question(message: ParsedMessage) -> bool:
     """A question outranks a command that is only implied or has no values."""
     if message.topic is Topic.EXCHANGE_RATE:
-        return not any(
-            (command.intent and command.intent.is_explicit) or command.is_correction()
-            for command in message.commands
-        )
+        intents = [
+            item.intent for item in message.commands if item.intent and item.intent.is_explicit
+        ]
+        if message.has_question and all(intent.action is Action.EXCHANGE for intent in intents):
+            return True
+        return not intents and not any(command.is_correction() for command in message.commands)
     if message.topic is None or not message.is_inquiry:
         return False
     return not any(

@@ -14,14 +14,14 @@ from dito.assistant.language.vocabulary import COMMAND_VERB, MONEY_NOUN, is_comm
 FRAME_WORDS = frozenset(
     """
     a able actually again ahead alright already also am an and another anyway are assist assistance
-    awesome bank be because before btw but can contact cool could day dito do finally first for
+    awesome bank be because btw but can contact cool could day dito do finally first for
     forgot from fund gladly go going good got great has have hello help helping her hey hi him his
     hmm hope hoping i if immediately in individual instead interested is it just kindly last lastly
     let like looking love may maybe me meanwhile more much must my name need needed needing needs
     next nice no now of oh ok okay one only perfect perhaps person plan planning please pls possibly
     prefer private privately proceed quick quickly rather ready really receiver recipient remember
     remembered right say shall should simply so sorry still sure thank thanks that the then thing
-    think this time to too total try uh um up urgently us very wait want wanted we well who whom
+    think this time to too total try uh um up urgently us very want wanted we well who whom
     will wish with would yeah yep yes yo you your yup
     """.split()  # noqa: SIM905
 )

@@ -41,8 +41,9 @@ UNEQUAL_SPLIT = compile_pattern(
 FURTHER_PAYMENT = compile_pattern(r"^(?:and|also|then) pay (?:the|my|rent)")
 REVERSED_DIRECTION = compile_pattern(r"(?<!<note> )from <person>")
 NOT_ENTITY_OR_FILLER = compile_pattern(
-    rf"(?!(?:<\w+>|{PUNCTUATION}|please|thanks|ok|okay|to|from|for|in|on|with|and|my|the|just|only"
-    r"|until|starting|now|use|how|what|about|let|us|do|say|yes|too)(?!\S))\S+"
+    rf"(?!(?:<\w+>|{PUNCTUATION}|please|thanks(?! <person>)|ok|okay|to|from|for|in|on|with|and|my"
+    r"|the|just|only"
+    r"|until|starting|now|once|use|how|what|about|let|us|do|say|yes|too)(?!\S))\S+"
 )
 
 

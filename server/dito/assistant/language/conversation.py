@@ -49,7 +49,8 @@ SIGNAL_RULES: tuple[tuple[re.Pattern[str], Signal], ...] = (
     (re.compile(rf"(?:{YES} ?)+(?:{GRATITUDE})?"), Signal.AFFIRM),
     (
         re.compile(
-            rf"(?:(?:no|nope|nah|n|neither|none(?: of them| of those)?|(?:that is )?wrong"
+            r"(?:(?:no|nope|nah|n|neither|none(?: of them| of those)?"
+            r"|(?:that is )?wrong(?: person| one)?|not <person>"
             rf"|someone else)(?: |$))+(?:{GRATITUDE})?"
         ),
         Signal.DENY,

@@ -9,7 +9,7 @@ import re
 from babel import Locale
 from babel.numbers import get_currency_name, get_currency_symbol, get_territory_currencies
 
-from dito.assistant.language.entities import Currency
+from dito.assistant.language.entities import Amount, Currency
 from dito.assistant.language.normalize import normalize_text
 from dito.assistant.language.utterance import Utterance, compile_pattern
 
@@ -88,3 +88,10 @@ def tag_currencies(utterance: Utterance) -> Utterance:
 def tag_countries(utterance: Utterance) -> Utterance:
     """Tag country names as their currencies, for "what is a dollar worth in Mexico?"."""
     return utterance.tag(COUNTRY_PATTERN, lambda span: CURRENCIES_BY_COUNTRY[span[0]])
+
+
+def get_currencies(words: Utterance) -> tuple[Currency, ...]:
+    """Return each currency in `words` once, those of amounts first."""
+    attached = [amount.currency for amount in words.get_entities(Amount) if amount.currency]
+    by_code = {currency.code: currency for currency in attached + words.get_entities(Currency)}
+    return tuple(by_code.values())

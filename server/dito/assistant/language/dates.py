@@ -47,6 +47,8 @@ UNSUPPORTED_FREQUENCY = compile_pattern(
     rf"(?:twice|\d times) (?:a|per|every) {PERIOD}",
     r"daily|hourly|(?:bi|semi) ?(?:weekly|monthly)|fortnightly|quarterly|yearly|annually",
 )
+# "Pay the monthly rent" may mean this month's or every month's.
+UNCLEAR_FREQUENCY = compile_pattern(r"(?:the|my|our|his|her|their) (?P<value>weekly|monthly)")
 WEEKLY = compile_pattern(
     rf"(?:every|each) (?P<weekday>{WEEKDAY})|(?:on )?(?P<plural>{WEEKDAY})s",
     r"weekly|(?:every|each|per|once a|/) week|(?<!in )(?<!for )a week(?! ago| from)",
@@ -66,6 +68,7 @@ def tag_dates(
 ) -> Utterance:
     """`name_words` keeps a contact called April or June from being read as a month."""
     utterance = utterance.tag(UNSUPPORTED_FREQUENCY, lambda _: Frequency("unsupported"))
+    utterance = utterance.tag(UNCLEAR_FREQUENCY, lambda _: Frequency("unclear"))
     utterance = utterance.tag(WEEKLY, partial(_parse_weekly, today=today))
     utterance = utterance.tag(MONTHLY_PATTERN, lambda _: Frequency("monthly"))
     utterance = utterance.tag(DURATION, _parse_duration)

@@ -84,7 +84,7 @@ class DateReference(Entity):
 @dataclass(frozen=True)
 class Frequency(Entity):
     tag = "<frequency>"
-    unit: Literal["weekly", "monthly", "unsupported"]
+    unit: Literal["weekly", "monthly", "unsupported", "unclear"]
     first_date: date | None = None
 
 

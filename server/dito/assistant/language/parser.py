@@ -12,7 +12,7 @@ from dito.assistant.language.currencies import tag_currencies
 from dito.assistant.language.dates import tag_dates
 from dito.assistant.language.names import NameIndex
 from dito.assistant.language.normalize import normalize_text
-from dito.assistant.language.questions import Topic, classify_topic
+from dito.assistant.language.topics import Topic, classify_topic
 from dito.assistant.language.utterance import Utterance, compile_pattern
 from dito.assistant.language.vocabulary import CLAUSE_END
 
@@ -21,7 +21,7 @@ VALUE = r"(?:<amount>|<person>|<currency>|<frequency>|<date>|<tab>)"
 REJECTED_VALUE = compile_pattern(
     rf"(?<=> )(?:, |and |but )?(?:not|instead of|rather than)(?: to| from| in)? {VALUE}",
     rf"(?:not|instead of|rather than)(?: to| from| in)? {VALUE}(?= (?:,|but) )",
-    rf"(?<=change it )from {VALUE}(?= to )|(?<=change ){VALUE}(?= to (?:<amount>"
+    rf"(?:(?<=change it )|(?<=amount ))from {VALUE}(?= to )|(?<=change ){VALUE}(?= to (?:<amount>"
     rf"|<person>){CLAUSE_END})",
 )
 INQUIRY = compile_pattern(
@@ -50,6 +50,7 @@ class ParsedMessage:
     signal: Signal | None
     has_negated_command: bool
     has_report: bool
+    has_question: bool
     has_pronoun: bool
     # True if the message asks to see or know something.
     is_inquiry: bool
@@ -87,6 +88,7 @@ def parse_message(text: str, context: ParsingContext) -> ParsedMessage:
             for clause in clauses
         ),
         has_report=any(clause.mood is Mood.REPORT for clause in clauses),
+        has_question=any(clause.mood is Mood.QUESTION for clause in clauses),
         has_pronoun=words.contains(PRONOUN),
         is_inquiry=words.contains(INQUIRY),
     )

@@ -2,7 +2,7 @@
 
 from dito.assistant.language.entities import FundingSource, Note, PartySize
 from dito.assistant.language.utterance import Span, Utterance, compile_pattern
-from dito.assistant.language.vocabulary import MONEY_NOUN, PUNCTUATION, SEND_VERB
+from dito.assistant.language.vocabulary import MONEY_NOUN, PUNCTUATION, SEND_VERB, WORD
 
 CARD = (
     r"(?:visa|amex|american express|master ?card|jcb|union ?pay|discover|diners(?: club)?"
@@ -38,9 +38,17 @@ NOT_A_NOTE = (
     rf"|(?:an?|the|some|this|my)(?: \S+)? (?:{MONEY_NOUN}|total|request|help|friend|<amount>)"
     rf"|{MONEY_NOUN}|(?:his|her|their|my) (?:{ACCOUNT}|account))(?!\S)"
 )
+NOT_A_SPLIT_OBJECT = (
+    rf"(?:it|this|that|the|a|an|my|for|up|in|half|evenly|equally|last|expense|{MONEY_NOUN})(?!\S)"
+)
 PURPOSE_NOTE = compile_pattern(
     rf"(?:for|towards?) (?!{NOT_A_NOTE})"
     rf"(?P<text>\S+(?: (?!{NOTE_END}|<frequency>|<date>)\S+)*)"
+)
+SPLIT_OBJECT_NOTE = compile_pattern(
+    r"(?:split|add|share|log) (?:(?:the|an?|our|my) )?(?:<amount> )?"
+    rf"(?P<value>(?:(?!{NOT_A_SPLIT_OBJECT}){WORD} ){{0,2}}(?!{NOT_A_SPLIT_OBJECT}){WORD})"
+    r"(?= (?:with|between|among|of <amount>|to(?: the| our| my)? <tab>)(?!\S))"
 )
 LABELLED_NOTE = compile_pattern(
     r"(?:, |and )?(?:(?:with|add|set|change) )?(?:(?:a|the) )?(?:note|memo|reference|description)"
@@ -63,8 +71,13 @@ def tag_labelled_notes(utterance: Utterance) -> Utterance:
 
 
 def tag_purpose_notes(utterance: Utterance) -> Utterance:
-    """Tag the purpose in "20 for lunch"."""
-    return utterance.tag(PURPOSE_NOTE, lambda span: Note(span.get_group("text").get_source_text()))
+    """Tag the purpose in "20 for lunch" and in "split the taxi with Ana"."""
+    utterance = utterance.tag(PURPOSE_NOTE, lambda span: _create_note(span, "text"))
+    return utterance.tag(SPLIT_OBJECT_NOTE, lambda span: _create_note(span, "value"))
+
+
+def _create_note(span: Span, group: str) -> Note:
+    return Note(span.get_group(group).get_source_text())
 
 
 def _parse_funding_source(span: Span) -> FundingSource:
