@@ -9,6 +9,7 @@ from dito.assistant.dialogue.state import (
     DialogueState,
     Instruction,
     Link,
+    LinkedRefusalError,
     Reply,
     ReplyKind,
     Wallet,
@@ -28,7 +29,9 @@ VERIFICATION_REQUIRED = Reply(
 REMEDIES = {
     "recipient_not_on_dito": Link("Invite them from Contacts", "/contacts"),
     "pix_setup_required": Link("Set up Pix", "/pix"),
-    "savings_not_eligible": Link("Open Savings", "/savings"),
+    "pix_code_invalid": Link("Scan a code", "/pix"),
+    "savings_ineligible": Link("Open Savings", "/savings"),
+    "savings_terms_required": Link("Read the savings terms", "/savings"),
 }
 
 
@@ -54,6 +57,8 @@ def prepare_response(*, user: User, text: str, state: DialogueState) -> Response
         reply = error.reply
         pending = replace(turn.state, pending_slot=reply.pending_slot, options=reply.options)
         return Response(reply, pending)
+    except LinkedRefusalError as error:
+        return Response(error.reply, DialogueState())
     except RefusalError as refusal:
         reply = Reply(ReplyKind.UNSUPPORTED, refusal.message, link=REMEDIES.get(refusal.code))
         is_question = isinstance(turn.outcome, Question)
@@ -66,12 +71,13 @@ def _propose(
 ) -> Response:
     terms = prepare_proposal(user=user, instruction=instruction, wallet=wallet)
     sentences = [terms.summary]
-    if terms.refusal:
-        sentences.append(f"{terms.refusal.message.rstrip('.')}.")
+    link = None
+    if refusal := terms.refusal:
+        sentences.append(refusal.message if refusal.message[-1] in ".?" else f"{refusal.message}.")
+        add_funds_link = Link("Add funds", f"/add-funds?currency={terms.source_currency}")
+        link = (REMEDIES | {"insufficient_balance": add_funds_link}).get(refusal.code)
     if state.queued_commands:
         sentences.append("Confirm this one first, then tap the next.")
-    reply = Reply(ReplyKind.PROPOSAL, " ".join(sentences), options=state.queued_commands)
-    if terms.refusal and terms.refusal.code == "insufficient_balance":
-        path = f"/add-funds?currency={terms.source_currency}"
-        reply = replace(reply, link=Link("Add funds", path))
+    text = " ".join(sentences)
+    reply = Reply(ReplyKind.PROPOSAL, text, options=state.queued_commands, link=link)
     return Response(reply, state, terms)

@@ -18,6 +18,7 @@ from dito.core.currencies import Currency
 from dito.ledger.selectors import get_wallet_balances
 from dito.proposals.models import ProposalState
 from dito.proposals.services import PROPOSAL_LIFETIME
+from dito.tabs.selectors import list_tabs
 
 SUGGESTION_COUNT = 4
 
@@ -58,6 +59,9 @@ def get_wallet(*, user: User) -> Wallet:
         .order_by("-last_used_at", "-id")
         .values_list("id", "name", "counterparty__handle", "email")
     )
+    tabs = list(
+        list_tabs(user=user).order_by("-last_activity_at").values_list("id", "name", "currency")
+    )
     group_symbol, is_day_first = _get_locale_conventions(user.locale)
     balances = get_wallet_balances(user_id=user.id)
     return Wallet(
@@ -67,11 +71,13 @@ def get_wallet(*, user: User) -> Wallet:
                 NamedRecord(contact_id, name, handle or "", email)
                 for contact_id, name, handle, email in contacts
             ),
+            tabs=NameIndex(NamedRecord(tab_id, name) for tab_id, name, _ in tabs),
             group_symbol=group_symbol,
             is_day_first=is_day_first,
         ),
         display_currency=user.display_currency,
         balances_minor={currency: amount for currency, amount in balances.items() if amount},
+        tab_currencies={tab_id: currency for tab_id, _, currency in tabs},
     )
 
 
@@ -87,7 +93,7 @@ def list_suggestions(*, user: User) -> list[Option]:
     texts = [
         *(f"Send {name} 20 {source_name}" for name in names[:1]),
         *([f"Split 90 {source_name} with {' and '.join(names)}"] if names else []),
-        *(f"Who owes what in the {tab.name} tab?" for tab in list(tabs.records.values())[:1]),
+        *(["Who owes what?"] if tabs.records else []),
         "How much did I spend this month?" if wallet.balances_minor else "How do I add funds?",
         f"What's 100 {source_name} in {format_currency_name(target)}?",
         "What's my balance?",

@@ -18,6 +18,7 @@ class ProposalDetailsSerializer(ApiSerializer):
     fixed_side = serializers.ChoiceField(["from", "to"], allow_null=True)
     tab_id = serializers.UUIDField(allow_null=True)
     tab_name = serializers.CharField(allow_null=True)
+    payer_id = serializers.UUIDField(allow_null=True, help_text="The user as a member of the tab.")
     frequency = serializers.ChoiceField(["weekly", "monthly"], allow_null=True)
     start_date = serializers.DateField(allow_null=True)
     end_date = serializers.DateField(allow_null=True)

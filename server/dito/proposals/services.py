@@ -15,6 +15,15 @@ from dito.proposals.models import Proposal, ProposalAction, ProposalState
 PROPOSAL_LIFETIME = timedelta(minutes=15)
 
 
+class ProposalMismatchError(RefusalError):
+    def __init__(self) -> None:
+        super().__init__(
+            "proposal_mismatch",
+            "This is no longer what the assistant prepared. Ask again.",
+            status=HTTPStatus.CONFLICT,
+        )
+
+
 @transaction.atomic
 def create_proposal(*, user: User, **fields: Any) -> Proposal:
     """Create a proposal from `Proposal` fields. It replaces the user's open one."""
@@ -56,19 +65,29 @@ def confirm_proposal(
         return
     proposal = _lock_proposal(user, proposal_id)
     proposed_contact_ids = {row["contact_id"] for row in proposal.recipients if row["contact_id"]}
-    is_match = (
-        (proposal.action, proposal.amount_minor, proposal.currency)
-        == (action, amount_minor, currency)
-        and proposed_contact_ids == {str(contact_id) for contact_id in contact_ids}
-        and all(str(proposal.details.get(key)) == str(val) for key, val in (details or {}).items())
-    )
-    if not is_match:
-        raise RefusalError(
-            "proposal_mismatch",
-            "This is no longer what the assistant prepared. Ask again.",
-            status=HTTPStatus.CONFLICT,
-        )
+    proposed = (proposal.action, proposal.amount_minor, proposal.currency, proposed_contact_ids)
+    if proposed != (
+        action,
+        amount_minor,
+        currency,
+        {str(contact_id) for contact_id in contact_ids},
+    ):
+        raise ProposalMismatchError
+    _check_details(proposal, details or {})
     _close_proposal(proposal, ProposalState.CONFIRMED)
+
+
+def check_proposal_details(
+    *, user: User, proposal_id: UUID | None, details: Mapping[str, object]
+) -> None:
+    """After `confirm_proposal`, check `details` that are known only under a later lock."""
+    if proposal_id is not None:
+        _check_details(get_object_or_404(user.proposals, id=proposal_id), details)
+
+
+def _check_details(proposal: Proposal, details: Mapping[str, object]) -> None:
+    if any(str(proposal.details.get(key)) != str(value) for key, value in details.items()):
+        raise ProposalMismatchError
 
 
 def _lock_proposal(user: User, proposal_id: UUID) -> Proposal:

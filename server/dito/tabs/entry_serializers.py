@@ -15,12 +15,18 @@ from dito.core.serializers import (
     RateField,
 )
 from dito.payments.serializers import PreviewSerializer
-from dito.tabs.models import MAX_MEMBER_COUNT, MAX_WEIGHT, EntryKind, EventKind, SplitMode, TabEntry
+from dito.tabs.models import (
+    DEFAULT_DESCRIPTION,
+    MAX_MEMBER_COUNT,
+    MAX_WEIGHT,
+    EntryKind,
+    EventKind,
+    SplitMode,
+    TabEntry,
+)
 from dito.tabs.selectors import list_shares
 from dito.tabs.serializers import ContactIdsField, validate_unique_members
 from dito.tabs.splits import ShareInput, SplitInput
-
-DEFAULT_DESCRIPTION = "Shared expense"
 
 
 class EntrySnapshotSerializer(ApiSerializer):

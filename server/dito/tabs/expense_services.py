@@ -12,13 +12,13 @@ from dito.core.errors import RefusalError
 from dito.core.idempotency import make_idempotent
 from dito.core.money import format_money
 from dito.proposals.models import ProposalAction
-from dito.proposals.services import confirm_proposal
+from dito.proposals.services import check_proposal_details, confirm_proposal
 from dito.tabs.history import build_share_changes, build_snapshot, notify_members, record_event
 from dito.tabs.models import EntryKind, EventKind, Share, TabEntry
 from dito.tabs.nets import calculate_net_effects, replace_net_effects
 from dito.tabs.selectors import find_unnamed_tab, get_entry, list_shares
 from dito.tabs.services import lock_invitees, open_tab
-from dito.tabs.splits import Split, SplitInput, calculate_split, check_split
+from dito.tabs.splits import Split, SplitInput, calculate_split, check_split, describe_split
 from dito.tabs.state import TabState, lock_tab_state
 
 NOTIFICATION_TITLES = {
@@ -50,10 +50,13 @@ def create_expense(
         action=ProposalAction.SPLIT,
         amount_minor=split_input.amount_minor,
         currency=split_input.currency,
-        details={"tab_id": tab_id},
+        details={"tab_id": tab_id, "payer_id": payer_id},
     )
     state = lock_tab_state(user=user, tab_id=tab_id)
     split = calculate_split(state, split_input)
+    check_proposal_details(
+        user=user, proposal_id=proposal_id, details={"split": describe_split(split)}
+    )
     if expected_tab_amount_minor not in (None, split.tab_amount_minor):
         raise RefusalError(
             "rate_changed", "The exchange rate changed. Try again.", status=HTTPStatus.CONFLICT

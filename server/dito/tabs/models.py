@@ -9,6 +9,7 @@ from dito.payments.models import Transaction
 
 MAX_MEMBER_COUNT = 100
 MAX_WEIGHT = 1000
+DEFAULT_DESCRIPTION = "Shared expense"
 
 
 class Tab(BaseModel):

@@ -130,3 +130,8 @@ def check_payments_supported(
                 status=HTTPStatus.CONFLICT,
             )
         nets = apply_transfer(nets, transfer)
+
+
+def describe_payments(payments: Iterable[PaymentInput]) -> str:
+    """Return who gets how much, in the form that a Proposal binds."""
+    return " ".join(sorted(f"{payment.member_id}={payment.amount_minor}" for payment in payments))

@@ -30,6 +30,7 @@ from dito.tabs.nets import (
 from dito.tabs.plans import (
     PaymentInput,
     check_payments_supported,
+    describe_payments,
     get_max_transfer_minor,
     get_payee,
     get_plan,
@@ -56,7 +57,7 @@ def settle_debts(
         action=ProposalAction.SETTLE,
         amount_minor=sum(payment.amount_minor for payment in payments),
         currency=currency,
-        details={"tab_id": tab_id},
+        details={"tab_id": tab_id, "payments": describe_payments(payments)},
     )
     state = lock_tab_state(user=user, tab_id=tab_id)
     check_payments_supported(state, state.actor.id, payments)

@@ -106,3 +106,8 @@ def _get_weight(share: ShareInput, split_mode: str) -> int:
     if split_mode == SplitMode.EXACT:
         return share.amount_minor
     return share.weight if split_mode == SplitMode.SHARES else 1
+
+
+def describe_split(split: Split) -> str:
+    """Return the mode and the members of `split`, in the form that a Proposal binds."""
+    return " ".join([split.source.split_mode, *(str(share.member_id) for share in split.shares)])

@@ -1,9 +1,11 @@
 """A tab with its members, as one of them sees it, and what that member may do."""
 
+from collections import defaultdict
 from dataclasses import dataclass
+from typing import Any
 from uuid import UUID
 
-from django.db.models import OuterRef, Subquery
+from django.db.models import OuterRef, QuerySet, Subquery
 from django.http import Http404
 from django.shortcuts import get_object_or_404
 
@@ -66,13 +68,30 @@ def lock_tab_state(*, user: User, tab_id: UUID) -> TabState:
     return _load_state(get_object_or_404(tabs, id=tab_id), user)
 
 
-def _load_state(tab: Tab, user: User) -> TabState:
-    contacts = Contact.objects.filter(owner=user, counterparty=OuterRef("user"), is_removed=False)
-    members = list(
-        tab.members.select_related("user")
-        .annotate(nickname=Subquery(contacts.values("name")))
-        .order_by("index")
+def list_unsettled_states(*, user: User) -> list[TabState]:
+    """Return each tab in which the user's net is not zero, most recently active first."""
+    own_members = Member.objects.filter(user=user).exclude(net_minor=0)
+    members = _list_members(user).filter(tab__in=own_members.values("tab")).select_related("tab")
+    members_by_tab: dict[Tab, list[Member]] = defaultdict(list)
+    for member in members.order_by("-tab__last_activity_at", "index"):
+        members_by_tab[member.tab].append(member)
+    return [_build_state(tab, members, user) for tab, members in members_by_tab.items()]
+
+
+def _list_members(viewer: User) -> QuerySet[Any]:
+    contacts = Contact.objects.filter(owner=viewer, counterparty=OuterRef("user"), is_removed=False)
+    return Member.objects.select_related("user").annotate(
+        nickname=Subquery(contacts.values("name"))
     )
+
+
+def _load_state(tab: Tab, user: User) -> TabState:
+    return _build_state(tab, list(_list_members(user).filter(tab=tab).order_by("index")), user)
+
+
+def _build_state(tab: Tab, members: list[Any], user: User) -> TabState:
+    for member in members:
+        member.tab = tab
     actor = next((member for member in members if member.user_id == user.id), None)
     if actor is None or actor.has_left:
         raise Http404

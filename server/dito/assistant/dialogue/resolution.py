@@ -132,31 +132,32 @@ def _resolve_split(action: Action, slots: Slots, wallet: Wallet) -> Instruction:
             link=Link("Choose the shares myself", "/add-expense"),
         )
     value = money.resolve_value(slots.amount, question="How much was it in total?")
-    is_tab_currency = tab is not None and slots.currency is None
-    currency = (
-        wallet.tab_currencies[tab.id]
-        if tab and is_tab_currency
-        else money.resolve_currency(slots.currency, wallet)
-    )
+    if tab and slots.currency is None:
+        currency = wallet.tab_currencies[tab.id]
+    else:
+        currency = money.resolve_currency(slots.currency, wallet)
     if schedules.is_repeating(slots):
         schedules.require_immediate(slots, today=wallet.parsing.today)
     return Instruction(action, currency, money.convert_to_minor(value, currency), people, tab=tab)
 
 
 def _resolve_settlement(action: Action, slots: Slots, wallet: Wallet) -> Instruction:
+    """The amount, and the tab unless the user names one, follow from the user's debts."""
     contacts, tabs = wallet.parsing.contacts, wallet.parsing.tabs
     people = tuple(references.resolve_person(person, contacts) for person in slots.people)
-    if slots.tab is None and len(tabs.records) == 1:
-        tab = next(iter(tabs.records.values()))
-    else:
-        tab = references.resolve_tab(slots.tab, tabs)
+    tab = references.resolve_tab(slots.tab, tabs) if slots.tab or slots.amount else None
     schedules.require_immediate(slots, today=wallet.parsing.today)
-    currency = slots.currency.code if slots.currency else wallet.tab_currencies[tab.id]
-    amount_minor = 0
+    currency = wallet.tab_currencies[tab.id] if tab else wallet.display_currency
+    instruction = Instruction(action, currency, recipients=people, tab=tab)
     if slots.amount:
         value = money.resolve_value(slots.amount, question="How much?")
+        currency = money.resolve_currency(slots.currency, wallet) if slots.currency else currency
         amount_minor = money.convert_to_minor(value, currency)
-    return Instruction(action, currency, amount_minor, people, tab=tab)
+        instruction = replace(instruction, currency=currency, amount_minor=amount_minor)
+    if slots.source_currency:
+        source = money.resolve_source_currency(slots.source_currency, wallet, currency=currency)
+        instruction = replace(instruction, source_currency=source)
+    return instruction
 
 
 def _resolve_exchange(action: Action, slots: Slots, wallet: Wallet) -> Instruction:

@@ -27,7 +27,11 @@ def require_immediate(slots: Slots, *, today: date, can_repeat: bool = False) ->
     if is_repeating(slots):
         text = "Only transfers to a contact can repeat. Shall I prepare this one for now?"
         raise ClarificationNeededError(SlotName.SCHEDULE, text, options=(ONCE_OPTION,))
-    if slots.is_deferred or (slots.start_date and slots.start_date > today):
+    if (
+        slots.is_deferred
+        or slots.has_unread_date
+        or (slots.start_date and slots.start_date > today)
+    ):
         text = "I can't hold a single payment for later. Shall I prepare it for now"
         raise ClarificationNeededError(
             SlotName.SCHEDULE,
@@ -44,6 +48,9 @@ def resolve_schedule(slots: Slots, *, today: date) -> Schedule:
     if frequency is None or (frequency.unit != "weekly" and frequency.unit != "monthly"):
         text = "How often?" if frequency is None else "Transfers repeat weekly or monthly. Which?"
         raise ClarificationNeededError(SlotName.SCHEDULE, text, options=FREQUENCY_OPTIONS)
+    if slots.has_unread_date:
+        text = "I couldn't read that date. Say it like “starting March 1” or “until June 30”."
+        raise ClarificationNeededError(SlotName.SCHEDULE, text)
     start_date = slots.start_date or today
     if frequency.first_date:
         start_date += relativedelta(weekday=frequency.first_date.weekday())

@@ -101,6 +101,11 @@ class Wallet:
     balances_minor: Mapping[str, int] = field(default_factory=dict)
     tab_currencies: Mapping[UUID, str] = field(default_factory=dict)
 
+    def get_name(self, person: Person) -> str:
+        """Return the contact's saved name, or the name as typed if it is not a contact's."""
+        contact_id = person.get_resolved_id()
+        return self.parsing.contacts.records[contact_id].name if contact_id else person.text
+
 
 @dataclass(frozen=True)
 class Schedule:
@@ -146,3 +151,11 @@ class ClarificationNeededError(Exception):
         self.reply = Reply(
             ReplyKind.CLARIFICATION, text, options=options, link=link, pending_slot=slot
         )
+
+
+class LinkedRefusalError(Exception):
+    """The assistant does not prepare this action. `link` leads to the screen that can."""
+
+    def __init__(self, text: str, link: Link) -> None:
+        super().__init__(text)
+        self.reply = Reply(ReplyKind.UNSUPPORTED, text, link=link)

@@ -1,6 +1,6 @@
 """Formatting for the assistant's replies, which are in English."""
 
-from collections.abc import Iterable
+from collections.abc import Iterable, Mapping
 from datetime import date
 
 from babel.dates import format_date
@@ -10,6 +10,8 @@ from dateutil.relativedelta import relativedelta
 
 from dito.assistant.dialogue.state import Option
 from dito.assistant.language.entities import DateRange
+from dito.core.currencies import Currency
+from dito.core.money import format_money
 
 PLURAL_NAME_OVERRIDES = {"BRL": "Brazilian reais"}
 
@@ -28,10 +30,19 @@ def format_day(day: date, *, today: date) -> str:
     return format_date(day, "MMMM d" if day.year == today.year else "MMMM d, y", locale="en")
 
 
+def format_on_day(day: date, *, today: date) -> str:
+    return "today" if day == today else f"on {format_day(day, today=today)}"
+
+
+def format_totals(amounts_minor: Mapping[str, int]) -> str:
+    currencies = [currency for currency in Currency.values if currency in amounts_minor]
+    return join_words(format_money(amounts_minor[currency], currency) for currency in currencies)
+
+
 def format_period(period: DateRange, *, today: date) -> str:
     start, end = (format_day(day, today=today) for day in (period.start, min(period.end, today)))
     if period.start == period.end:
-        return start if period.start == today else f"on {start}"
+        return format_on_day(period.start, today=today)
     if period.end >= today:
         return "today" if period.start == today else f"since {start}"
     is_whole_month = period.start.day == 1 and period.end == period.start + relativedelta(day=31)

@@ -31,6 +31,11 @@ HEAD = compile_pattern(
     r"making|do|doing|get|use|initiate|start|create|process|complete|perform|arrange|tell|remind",
     r"pull|log|record|turn|trade|share|square|stash|borrow|receive|purchase|switch|top",
 )
+# This wording may mean a savings account at the user's bank.
+BANK_SAVINGS_TRANSFER = compile_pattern(
+    r"(?:transfer|transferred|send|wire) .*savings? account|<funding> .*savings?|savings?"
+    r" .*<funding>"
+)
 
 
 def is_uncertain(words: Utterance) -> bool:
@@ -39,6 +44,8 @@ def is_uncertain(words: Utterance) -> bool:
         for clause in words.remove(INDIRECT_REQUEST).split_before(CLAUSE_START)
         if any(isinstance(token.entity, Amount | Mention) for token in clause.tokens)
     ]
+    if words.contains(BANK_SAVINGS_TRANSFER) and not words.get_entity(Mention):
+        return True
     amount = words.get_entity(Amount)
     # A number without a currency may be a time or a count, so nothing near it may be unknown.
     is_bare_number = amount is not None and amount.currency is None

@@ -12,7 +12,13 @@ from dateutil.relativedelta import relativedelta
 from dateutil.rrule import MONTHLY, YEARLY, rrule
 
 from dito.assistant.language.currencies import UNIT
-from dito.assistant.language.entities import DateRange, DateReference, Duration, Frequency
+from dito.assistant.language.entities import (
+    DateRange,
+    DateReference,
+    Duration,
+    Frequency,
+    UnreadDate,
+)
 from dito.assistant.language.utterance import Span, Utterance, compile_pattern
 
 MONTHS = {
@@ -57,6 +63,10 @@ MONTHLY_PATTERN = compile_pattern(
     r"monthly|(?:every|each|per|once a|/) month|(?<!in )(?<!for )a month(?! ago| from)",
     rf"(?:every|each)(?= {ORDINAL})",
 )
+UNREAD_DATE = compile_pattern(
+    r"(?:until|till|starting|ending)(?: (?:on|in|from|at|after|the|end|of))*+"
+    r" (?!<date>|now|i |further)[^\s<]+(?: \d\d?(?:st|nd|rd|th)?)?"
+)
 DURATION = compile_pattern(
     r"for (?:the next )?(?P<count>\d{1,3}|a|one) (?P<unit>week|month|year)s?(?! 's| of)",
     r"(?:for )?(?P<times>\d{1,3}) (?:times|payments)",
@@ -78,7 +88,7 @@ def tag_dates(
     for pattern, parse in DATE_RULES:
         if any(not _is_name(span, name_words) for span in utterance.find_spans(pattern)):
             utterance = utterance.tag(pattern, partial(parse, today=today))
-    return utterance
+    return utterance.tag(UNREAD_DATE, lambda _: UnreadDate())
 
 
 def _is_name(span: Span, name_words: Container[str]) -> bool:
@@ -258,7 +268,8 @@ DATE_RULES: tuple[tuple[re.Pattern[str], Callable[..., DateReference | None]], .
     (
         compile_pattern(
             rf"(?:^(?={MONTH}$)|{DATE_PREPOSITION} )"
-            rf"(?P<value>(?:the (?:end|month) of )?(?P<month>{MONTH}){OPTIONAL_YEAR})"
+            rf"(?P<value>(?:the (?:end|month) of )?(?P<month>{MONTH}){OPTIONAL_YEAR})(?! (?:29"
+            r"|3\d)$)"
         ),
         _parse_month,
     ),

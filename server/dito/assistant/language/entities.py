@@ -82,6 +82,13 @@ class DateReference(Entity):
 
 
 @dataclass(frozen=True)
+class UnreadDate(Entity):
+    """A start or an end that names no date the parser knows, as in "until Easter"."""
+
+    tag = "<unread_date>"
+
+
+@dataclass(frozen=True)
 class Frequency(Entity):
     tag = "<frequency>"
     unit: Literal["weekly", "monthly", "unsupported", "unclear"]

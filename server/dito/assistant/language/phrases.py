@@ -24,7 +24,7 @@ PARTY_SIZE = compile_pattern(
 )
 
 NOTE_END = (
-    rf"(?:{PUNCTUATION}|<amount>|<tab>|<funding>|<duration>|<pix>|<party>|<note>"
+    rf"(?:{PUNCTUATION}|<amount>|<tab>|<funding>|<duration>|<unread_date>|<pix>|<party>|<note>"
     r"|please|thanks|thank|now|asap|instead|actually|but|so|because|then|each|if|when|until"
     r"|starting"
     r"|(?:to|from|with|between|among|into|in|on)(?: the| my| our)?"

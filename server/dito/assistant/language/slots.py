@@ -17,6 +17,7 @@ from dito.assistant.language.entities import (
     PixTarget,
     Quantity,
     TabName,
+    UnreadDate,
 )
 from dito.assistant.language.utterance import Utterance, compile_pattern
 
@@ -39,6 +40,7 @@ class Slots:
     start_date: date | None = None
     end_date: date | None = None
     duration: Duration | None = None
+    has_unread_date: bool | None = None
     # True for "later" and "when I get paid", False for "now".
     is_deferred: bool | None = None
     is_user_included: bool | None = None
@@ -67,9 +69,11 @@ END_DATE = compile_pattern(
     r"(?: it)?(?: on| in| after| at)? <date>"
 )
 DEFERRAL = compile_pattern(
-    r"(?<!maybe )later(?! \.)|at <quantity>|\d\d?:\d\d",
+    r"(?<!maybe )later(?! \.)|at <quantity>|\d\d?:\d\d|at (?:noon|midnight)",
+    r"(?:on|by|before|after) (?:payday|christmas|(?:his|her|their|my) birthday)",
     r"(?:when|once|after|as soon as|if|unless) (?:he|she|they|<person>|my|it|i (?:get|am|have))",
 )
+DATE_ANSWER = compile_pattern(r"<date>|<duration>|now")
 IMMEDIACY = compile_pattern(r"now|right away|immediately|just once|only once|one time|one off")
 USER_INCLUDED = compile_pattern(
     r"(?:between|among|and|including|include|,) (?:me|myself|us|i)|me and"
@@ -103,7 +107,10 @@ def extract_slots(words: Utterance, *, today: date) -> Slots:
         start_date=_extract_start_date(words.remove(END_DATE), today),
         end_date=end.future.end if end else None,
         duration=words.get_entity(Duration),
-        is_deferred=True if words.contains(DEFERRAL) else _get_false_if(words.contains(IMMEDIACY)),
+        has_unread_date=_combine_cues(
+            words.get_entity(UnreadDate) is not None, words.contains(DATE_ANSWER)
+        ),
+        is_deferred=_combine_cues(words.contains(DEFERRAL), words.contains(IMMEDIACY)),
         is_user_included=_extract_user_inclusion(words),
         party_size=words.get_entity(PartySize),
         funding=words.get_entity(FundingSource),
@@ -120,8 +127,10 @@ def names_other_account(words: Utterance) -> bool:
     )
 
 
-def _get_false_if(condition: bool) -> bool | None:
-    return False if condition else None
+def _combine_cues(has_true_cue: bool, has_false_cue: bool) -> bool | None:
+    if has_true_cue:
+        return True
+    return False if has_false_cue else None
 
 
 def _extract_amount(words: Utterance) -> Amount | None:
@@ -175,4 +184,4 @@ def _extract_start_date(words: Utterance, today: date) -> date | None:
 def _extract_user_inclusion(words: Utterance) -> bool | None:
     if words.contains(USER_EXCLUDED):
         return False
-    return True if words.contains(USER_INCLUDED) else _get_false_if(words.contains(BETWEEN))
+    return _combine_cues(words.contains(USER_INCLUDED), words.contains(BETWEEN))

@@ -1,4 +1,4 @@
-from collections.abc import Mapping
+from collections.abc import Mapping, Sequence
 from dataclasses import dataclass, field
 from decimal import Decimal
 from typing import Any, Self
@@ -14,6 +14,9 @@ REVIEWABLE_REFUSAL_CODES = {
     "insufficient_balance",
     "transaction_limit_exceeded",
     "daily_limit_exceeded",
+    "insufficient_savings",
+    "savings_terms_required",
+    "pix_duplicate",
 }
 
 
@@ -35,18 +38,26 @@ class ProposalTerms:
 
     @classmethod
     def from_preview(
-        cls, instruction: Instruction, preview: Preview, *, summary: str, **details: object
+        cls,
+        instruction: Instruction,
+        preview: Preview,
+        *,
+        summary: str,
+        other_recipient_names: Sequence[str] = (),
+        **details: object,
     ) -> Self:
+        """`other_recipient_names` are shown but are not contacts: tab members and Pix payees."""
         if preview.refusal and preview.refusal.code not in REVIEWABLE_REFUSAL_CODES:
             raise preview.refusal
         price = preview.price
         return cls(
             summary=summary,
             action=instruction.action,
-            amount_minor=instruction.amount_minor or price.amount_minor,
+            amount_minor=instruction.amount_minor,
             currency=instruction.currency,
             recipients=[
-                {"contact_id": item.id, "name": item.name} for item in instruction.recipients
+                *({"contact_id": item.id, "name": item.name} for item in instruction.recipients),
+                *({"contact_id": None, "name": name} for name in other_recipient_names),
             ],
             source_currency=price.source_currency,
             fee_minor=price.fee_minor,

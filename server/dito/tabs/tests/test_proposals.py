@@ -59,7 +59,10 @@ def test_split_proposal_binds_its_contacts(split, user, friends):
 
 
 def test_expense_proposal_is_confirmed_once(sam):
-    proposal = propose(sam.user, "split", 90_00, details={"tab_id": sam.tab_id})
+    member_ids = [member["id"] for member in sam.get()["members"]]
+    split = " ".join(["equal", *member_ids])
+    details = {"tab_id": sam.tab_id, "payer_id": sam.member_id, "split": split}
+    proposal = propose(sam.user, "split", 90_00, details=details)
 
     assert sam.add_expense(90_00, proposalId=proposal.id).status_code == 201
     assert sam.add_expense(90_00, proposalId=proposal.id).json()["code"] == "proposal_closed"
@@ -67,7 +70,8 @@ def test_expense_proposal_is_confirmed_once(sam):
 
 def test_settlement_confirms_its_proposal(sam, alex):
     sam.add_expense(90_00)
-    proposal = propose(alex.user, "settle", 30_00, details={"tab_id": sam.tab_id})
+    details = {"tab_id": sam.tab_id, "payments": f"{sam.member_id}=3000"}
+    proposal = propose(alex.user, "settle", 30_00, details=details)
 
     alex.settle(proposalId=proposal.id)
 
