@@ -5394,6 +5394,11 @@ components:
         tabName:
           type: string
           nullable: true
+        payerId:
+          type: string
+          format: uuid
+          nullable: true
+          description: The user as a member of the tab.
         frequency:
           enum:
           - weekly
@@ -5419,6 +5424,7 @@ components:
       - fixedSide
       - frequency
       - fromCurrency
+      - payerId
       - pixParseId
       - startDate
       - tabId
