@@ -3,6 +3,8 @@ export { expect } from '@playwright/test';
 export * from './actions';
 export * from './api';
 export * from './browser';
+export * from './cards';
 export { test } from './fixtures';
 export * from './history';
+export * from './onboarding';
 export * from './payments';

@@ -69,5 +69,6 @@ export const browserServices: Services = {
       const response = await fetch(uri);
       return new File([await response.blob()], name, { type });
     },
+    deleteFile: async (uri) => URL.revokeObjectURL(uri),
   },
 };

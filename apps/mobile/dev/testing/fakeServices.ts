@@ -22,6 +22,7 @@ export function createFakeServices({ token = 'test-token' } = {}) {
       enableScreenPrivacy: jest.fn(async () => {}),
       openSettings: jest.fn(async () => {}),
       createUploadPart: jest.fn(async ({ uri, name, type }) => new File([uri], name, { type })),
+      deleteFile: jest.fn(async () => {}),
     },
   };
 }

@@ -80,3 +80,13 @@ export function applyAmountEdit(
     ...edited.slice(suffixIndex).filter(isTyped),
   ].join('');
 }
+
+/** The text that prefills an amount field from an untrusted `amountMinor` route parameter. */
+export function formatAmountParameter(
+  parameter: string | undefined,
+  currency: CurrencyCode,
+): string {
+  return parameter && /^[1-9]\d{0,10}$/.test(parameter)
+    ? formatAmountText(Number(parameter), currency)
+    : '';
+}

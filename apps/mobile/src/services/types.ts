@@ -54,6 +54,8 @@ export interface SystemService {
   openSettings(): Promise<void>;
   /** Returns the value of a file field in a multipart body. Send it with `UPLOAD_OPTIONS`. */
   createUploadPart(file: LocalFile): Promise<Blob>;
+  /** Deletes a temporary file, such as a photo. A missing file is not an error. */
+  deleteFile(uri: string): Promise<void>;
 }
 
 /** The platform features that exist only on a phone. Each entry point supplies its own. */

@@ -32,6 +32,7 @@ export * from './Icon';
 export * from './IconButton';
 export * from './IconTile';
 export * from './Input';
+export * from './Introduction';
 export * from './ListRow';
 export * from './motion';
 export * from './NativeDatePicker';

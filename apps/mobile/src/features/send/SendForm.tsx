@@ -10,7 +10,7 @@ import {
 } from '@/features/balances';
 import { ContactIdentityRow, type Identity } from '@/features/contacts';
 import { QuoteSummary, useLiveQuote } from '@/features/exchange';
-import { formatAmountText, parseAmount, useTranslation, type CurrencyCode } from '@/i18n';
+import { formatAmountParameter, parseAmount, useTranslation, type CurrencyCode } from '@/i18n';
 import { ReviewButton } from '@/review';
 import { Banner, CurrencyAmountInput, DiscardGuard, Screen } from '@/ui';
 
@@ -23,12 +23,6 @@ interface SendFormProps {
   onSubmit: (send: Omit<Send, 'contactId'>) => void;
   isSubmitting?: boolean;
   error?: string;
-}
-
-function formatAmountParameter(parameter: string | undefined, currency: CurrencyCode): string {
-  return parameter && /^[1-9]\d{0,10}$/.test(parameter)
-    ? formatAmountText(Number(parameter), currency)
-    : '';
 }
 
 export function SendForm({ recipient, balances, onSubmit, isSubmitting, error }: SendFormProps) {

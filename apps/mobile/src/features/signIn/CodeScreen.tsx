@@ -3,10 +3,9 @@ import { useState } from 'react';
 
 import { toApiError } from '@/api';
 import { useTranslation } from '@/i18n';
-import { Banner, Button, Screen, useRemainingSeconds, useToast } from '@/ui';
+import { Banner, Button, Introduction, Screen, useRemainingSeconds, useToast } from '@/ui';
 
 import { CODE_LENGTH, CodeInput } from './CodeInput';
-import { Introduction } from './Introduction';
 import { useSendCode, useVerifyCode } from './queries';
 
 const RESEND_DELAY_MS = 30_000;

@@ -3,9 +3,8 @@ import { useForm } from 'react-hook-form';
 
 import { setFormErrors, toApiError } from '@/api';
 import { useTranslation } from '@/i18n';
-import { Banner, Button, FormTextField, Screen } from '@/ui';
+import { Banner, Button, FormTextField, Introduction, Screen } from '@/ui';
 
-import { Introduction } from './Introduction';
 import { useSendCode } from './queries';
 
 const EMAIL_PATTERN = /^\s*[^\s@]+@[^\s@]+\.[^\s@]+\s*$/;

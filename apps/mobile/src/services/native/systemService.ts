@@ -1,3 +1,4 @@
+import { File } from 'expo-file-system';
 import { enableAppSwitcherProtectionAsync, preventScreenCaptureAsync } from 'expo-screen-capture';
 import { Linking, Platform } from 'react-native';
 
@@ -20,5 +21,10 @@ export const systemService: SystemService = {
   async createUploadPart(file) {
     // React Native's FormData streams a `{uri, name, type}` object in place of a Blob.
     return file as unknown as Blob;
+  },
+
+  async deleteFile(uri) {
+    const file = new File(uri);
+    if (file.exists) file.delete();
   },
 };

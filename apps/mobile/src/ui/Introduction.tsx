@@ -1,7 +1,9 @@
 import { StyleSheet, View } from 'react-native';
 
-import { spacing, Text } from '@/ui';
+import { Text } from './Text';
+import { spacing } from './theme';
 
+/** The heading and first sentence of one step in a flow. */
 export function Introduction({ title, message }: { title: string; message: string }) {
   return (
     <View style={styles.container}>
