@@ -8,3 +8,4 @@ export { test } from './fixtures';
 export * from './history';
 export * from './onboarding';
 export * from './payments';
+export * from './schedules';

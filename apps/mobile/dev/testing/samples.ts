@@ -123,6 +123,9 @@ export function buildHome(overrides = {}) {
     latestTransactions: [buildTransaction()],
     incomingRequests: [],
     incomingRequestCount: 0,
+    savingsMinor: 0,
+    savingsRateBps: 500,
+    failedSchedules: [],
     ...overrides,
   };
 }

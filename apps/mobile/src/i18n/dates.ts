@@ -23,6 +23,12 @@ export function formatDate(value: DateValue): string {
   return format(parseDate(value), 'MMM d, yyyy');
 }
 
+/** "Jan 5", or "Dec 30, 2026" in another year. */
+export function formatShortDate(value: DateValue): string {
+  const date = parseDate(value);
+  return isThisYear(date) ? format(date, 'MMM d') : formatDate(date);
+}
+
 /** "January 2027" */
 export function formatMonth(value: DateValue): string {
   return format(parseDate(value), 'MMMM yyyy');
@@ -49,7 +55,7 @@ function getRelativeDayName(date: Date): string | null {
 /** "Today", "Yesterday", "Tomorrow", "Jan 5", or "Dec 30, 2026" in another year. */
 export function formatRelativeDay(value: DateValue): string {
   const date = parseDate(value);
-  return getRelativeDayName(date) ?? (isThisYear(date) ? format(date, 'MMM d') : formatDate(date));
+  return getRelativeDayName(date) ?? formatShortDate(date);
 }
 
 /** The heading of a day in a list: "Today" or "Tuesday, Jan 5". */

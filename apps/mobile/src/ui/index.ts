@@ -5,6 +5,7 @@ export * from './Badge';
 export * from './Banner';
 export * from './bottomInset';
 export * from './Button';
+export * from './ButtonRow';
 export * from './Card';
 export * from './Chip';
 export * from './ConfirmSheet';

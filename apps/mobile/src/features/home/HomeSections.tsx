@@ -3,6 +3,8 @@ import { router } from 'expo-router';
 import type { Home } from '@/api';
 import { RequestRow } from '@/features/activity/RequestRow';
 import { TransactionRow } from '@/features/activity/TransactionRow';
+import { FailedSchedules } from '@/features/recurring';
+import { SavingsCard } from '@/features/savings';
 import { useTranslation } from '@/i18n';
 import { useMoneyLock } from '@/session';
 import { EmptyView, Group, IconTile, ListRow, Section } from '@/ui';
@@ -17,6 +19,7 @@ export function HomeSections({ home, isHidden }: { home: Home; isHidden: boolean
 
   return (
     <>
+      <FailedSchedules schedules={home.failedSchedules} isAmountHidden={isHidden} />
       {incomingRequests.length > 0 && (
         <Section
           title={t('home.requests')}
@@ -46,6 +49,11 @@ export function HomeSections({ home, isHidden }: { home: Home; isHidden: boolean
           }}
         />
       )}
+      <SavingsCard
+        balanceMinor={home.savingsMinor}
+        rateBps={home.savingsRateBps}
+        isAmountHidden={isHidden}
+      />
       <Section
         title={t('home.recentActivity')}
         action={latestTransactions.length > 0 ? seeAll : undefined}

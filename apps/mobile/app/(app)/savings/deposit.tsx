@@ -1,0 +1,1 @@
+export { SavingsDepositScreen as default } from '@/features/savings/SavingsDepositScreen';

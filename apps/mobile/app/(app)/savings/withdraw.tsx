@@ -1,0 +1,1 @@
+export { SavingsWithdrawalScreen as default } from '@/features/savings/SavingsWithdrawalScreen';

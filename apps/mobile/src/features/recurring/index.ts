@@ -1,0 +1,2 @@
+export { FailedSchedules } from './FailedSchedules';
+export { useScheduleReview, type NewSchedule } from './useScheduleReview';

@@ -1,0 +1,45 @@
+import { useInfiniteQuery, useMutation, useQuery } from '@tanstack/react-query';
+
+import {
+  deleteSchedule,
+  dismissScheduleFailure,
+  getScheduleOptions,
+  listScheduleRunsInfiniteOptions,
+  listSchedulesOptions,
+  pauseSchedule,
+  resumeSchedule,
+  useIdempotentMutation,
+} from '@/api';
+
+const ACTIONS = { pause: pauseSchedule, resume: resumeSchedule, dismiss: dismissScheduleFailure };
+
+export type RunsQuery = ReturnType<typeof useScheduleRuns>;
+
+export function useSchedules() {
+  return useQuery({ ...listSchedulesOptions(), select: ({ results }) => results });
+}
+
+export function useSchedule(id: string, { enabled }: { enabled: boolean }) {
+  return useQuery({ ...getScheduleOptions({ path: { id } }), enabled });
+}
+
+export function useScheduleRuns(id: string, { enabled }: { enabled: boolean }) {
+  return useInfiniteQuery({
+    ...listScheduleRunsInfiniteOptions({ path: { id } }),
+    initialPageParam: { path: { id } },
+    getNextPageParam: (page) => page.next,
+    select: ({ pages }) => pages.flatMap((page) => page.results),
+    enabled,
+  });
+}
+
+export function useScheduleAction(id: string) {
+  return useIdempotentMutation({
+    mutationFn: async (action: keyof typeof ACTIONS, idempotencyKey) =>
+      (await ACTIONS[action]({ path: { id }, body: { idempotencyKey } })).data,
+  });
+}
+
+export function useDeleteSchedule(id: string) {
+  return useMutation({ mutationFn: () => deleteSchedule({ path: { id } }) });
+}

@@ -1,0 +1,47 @@
+import { isToday } from 'date-fns';
+import type { Href } from 'expo-router';
+
+import { createSchedule, previewSchedule, type Schedule } from '@/api';
+import { buildNoteRows } from '@/features/send';
+import { parseDate, useTranslation } from '@/i18n';
+import { useReview } from '@/review';
+
+import { buildRecurrenceRows, formatRunTime } from './describeSchedule';
+
+export interface NewSchedule extends Pick<
+  Schedule,
+  'contactId' | 'amountMinor' | 'currency' | 'frequency' | 'startDate'
+> {
+  endDate?: string | null;
+  note?: string;
+  proposalId?: string;
+}
+
+export function useScheduleReview(doneHref?: Href): (schedule: NewSchedule) => void {
+  const { t } = useTranslation();
+  const openReview = useReview();
+
+  return ({ note, proposalId, ...terms }) => {
+    const time = formatRunTime();
+    const footnote = t('recurring.review.footnote', { currency: terms.currency, time });
+    const todayNotice = isToday(parseDate(terms.startDate))
+      ? t('recurring.review.startsToday', { time })
+      : undefined;
+
+    openReview({
+      title: t('recurring.review.title'),
+      successTitle: t('recurring.review.successTitle'),
+      loadPreview: async () => (await previewSchedule({ body: terms })).data,
+      confirm: async ({ idempotencyKey }) => {
+        const { data } = await createSchedule({
+          body: { ...terms, note, proposalId, idempotencyKey },
+        });
+        return { message: todayNotice, rows: buildRecurrenceRows(data) };
+      },
+      getRows: () => [...buildRecurrenceRows(terms), ...buildNoteRows(note)],
+      omittedRows: ['total'],
+      getFootnote: () => (todayNotice ? `${todayNotice} ${footnote}` : footnote),
+      doneHref,
+    });
+  };
+}

@@ -1,0 +1,2 @@
+export { SavingsCard } from './SavingsCard';
+export { useSavingsReview, type SavingsMove } from './useSavingsReview';
