@@ -27,6 +27,7 @@ it('spells out the sign and currency for screen readers', () => {
 
 it.each([
   ['0.9215000000', '0.9215'],
+  ['5.4', '5.40'],
   ['151.234567', '151.23'],
   ['0.0066123456', '0.0066123'],
 ])('shows the rate %s as %s', (rate, expectedText) => {

@@ -54,6 +54,7 @@ export function formatSpokenMoney(
   return i18n.t(amountMinor < 0 ? 'amount.spokenNegative' : 'amount.spokenPositive', { amount });
 }
 
+/** A fraction, if there is one, has at least two digits: "5.40", but "152". */
 function formatDecimal(value: number, options: Intl.NumberFormatOptions): string {
   const [integer = '', fraction] = new Intl.NumberFormat('en-US', {
     ...options,
@@ -62,7 +63,9 @@ function formatDecimal(value: number, options: Intl.NumberFormatOptions): string
     .format(value)
     .split('.');
   const groupedInteger = groupDigits(integer, deviceSeparators.grouping);
-  return fraction ? groupedInteger + deviceSeparators.decimal + fraction : groupedInteger;
+  return fraction
+    ? groupedInteger + deviceSeparators.decimal + fraction.padEnd(2, '0')
+    : groupedInteger;
 }
 
 /** "1 USD = 0.9215 EUR", from the server's decimal string. */

@@ -8,11 +8,14 @@ import {
   type MoneyOptions,
 } from '@/i18n';
 
-import { Text, type TextProps } from './Text';
+import { getMaxFontScale, Text, type TextProps } from './Text';
 import { typography, useTheme, type ColorName, type TextVariant } from './theme';
 import { useFittedFont } from './useFittedFont';
 
 const HIDDEN_DIGITS = '••••';
+// A long amount in a row scales less with the system's text size, so that it stays on one line.
+const LONG_TEXT_LENGTH = 12;
+const LONG_TEXT_MAX_SCALE = 1.2;
 
 const dimmedColors: Partial<Record<ColorName, ColorName>> = {
   textPrimary: 'textMuted',
@@ -51,7 +54,8 @@ export function Amount({
   const prefix = (hidden ? '' : parts.sign) + parts.symbol;
   const integer = hidden ? HIDDEN_DIGITS : parts.integer;
   const fraction = hidden ? '' : parts.fraction;
-  const { fontStyle, onLayout } = useFittedFont(prefix + integer + fraction, variant);
+  const text = prefix + integer + fraction;
+  const { fontStyle, onLayout } = useFittedFont(text, variant);
 
   const resolvedColor = struck ? 'textMuted' : color;
   const sharedProps = {
@@ -65,8 +69,14 @@ export function Amount({
 
   if (typography[variant].fontSize < typography.title2.fontSize) {
     return (
-      <Text {...sharedProps} style={[styles.figures, struck && styles.struck]}>
-        {prefix + integer + fraction}
+      <Text
+        {...sharedProps}
+        maxFontSizeMultiplier={
+          text.length > LONG_TEXT_LENGTH ? LONG_TEXT_MAX_SCALE : getMaxFontScale(variant)
+        }
+        style={[styles.figures, struck && styles.struck]}
+      >
+        {text}
       </Text>
     );
   }
@@ -89,6 +99,6 @@ export function Amount({
 
 const styles = StyleSheet.create({
   container: { alignSelf: 'stretch' },
-  figures: { fontVariant: ['tabular-nums'] },
+  figures: { maxWidth: '100%', fontVariant: ['tabular-nums'] },
   struck: { textDecorationLine: 'line-through' },
 });

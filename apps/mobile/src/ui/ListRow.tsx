@@ -67,7 +67,9 @@ export function ListRow({
             </Text>
           )}
         </View>
-        {trailing && <View style={styles.trailing}>{trailing}</View>}
+        {trailing && (
+          <View style={[styles.trailing, isLargeText && styles.stackedTrailing]}>{trailing}</View>
+        )}
       </View>
       {selected && <Icon name="checkmark-circle" size={24} color="brandText" />}
       {showChevron && <Icon name="chevron-forward" size={18} color="textMuted" />}
@@ -119,5 +121,6 @@ const styles = StyleSheet.create({
   texts: { flexGrow: 1, flexShrink: 1, flexBasis: 92, gap: 1 },
   fullWidth: { flexBasis: '100%' },
   trailing: { maxWidth: '100%', alignItems: 'flex-end', gap: 1 },
+  stackedTrailing: { alignItems: 'flex-start' },
   disabled: { opacity: 0.5 },
 });

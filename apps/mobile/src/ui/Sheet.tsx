@@ -7,7 +7,15 @@ import { useTranslation } from '@/i18n';
 
 import { IconButton } from './IconButton';
 import { Text } from './Text';
-import { createStyles, MIN_TOUCH_SIZE, radius, SCREEN_MARGIN, spacing, useTheme } from './theme';
+import {
+  createStyles,
+  MIN_TOUCH_SIZE,
+  radius,
+  SCREEN_MARGIN,
+  spacing,
+  useIsLargeText,
+  useTheme,
+} from './theme';
 
 export type SheetProps = {
   visible: boolean;
@@ -18,7 +26,7 @@ export type SheetProps = {
   title: string;
   /** False blocks the close button, the backdrop, dragging and Android's back button. */
   dismissible?: boolean;
-  /** Stays visible below the scrolling content. */
+  /** Stays below the scrolling content, except with large text, where it would leave no room. */
   footer?: ReactNode;
   children?: ReactNode;
   testID?: string;
@@ -49,6 +57,7 @@ export function Sheet({
   const { colors } = useTheme();
   const styles = useStyles();
   const isResizing = useIsResizing();
+  const isLargeText = useIsLargeText();
   const sheetRef = useRef<ActionSheetRef>(null);
   // The library's drag handler keeps the callbacks of its first render, so they only set state.
   const [phase, setPhase] = useState<Phase>('initial');
@@ -103,8 +112,9 @@ export function Sheet({
         </View>
         <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
           {children}
+          {footer && isLargeText && <View style={styles.scrollingFooter}>{footer}</View>}
         </ScrollView>
-        {footer && <View style={styles.footer}>{footer}</View>}
+        {footer && !isLargeText && <View style={styles.footer}>{footer}</View>}
       </View>
     </ActionSheet>
   );
@@ -131,12 +141,13 @@ const useStyles = createStyles(({ colors }) => ({
   content: {
     gap: spacing.lg,
     paddingTop: spacing.sm,
-    paddingBottom: spacing.lg,
+    paddingBottom: spacing.md,
     paddingHorizontal: SCREEN_MARGIN,
   },
+  scrollingFooter: { gap: spacing.sm },
   footer: {
     gap: spacing.sm,
-    paddingTop: spacing.xs,
+    paddingTop: spacing.sm,
     paddingBottom: spacing.md,
     paddingHorizontal: SCREEN_MARGIN,
   },

@@ -5,7 +5,7 @@ import { MAX_FONT_SCALE, typography, useTheme, type ColorName, type TextVariant 
 
 const fontWeights = { regular: '400', medium: '500', semibold: '600', bold: '700' } as const;
 
-// Titles start large, so they scale less than body text, as the platforms' own titles do.
+// Titles start large, so they scale less than body text, but never end up smaller than it.
 const MAX_TITLE_FONT_SCALE = 1.4;
 
 export type TextProps = NativeTextProps & {
@@ -17,9 +17,9 @@ export type TextProps = NativeTextProps & {
 };
 
 export function getMaxFontScale(variant: TextVariant): number {
-  return typography[variant].fontSize > typography.body.fontSize
-    ? MAX_TITLE_FONT_SCALE
-    : MAX_FONT_SCALE;
+  const scaleToMatchBody =
+    (typography.body.fontSize * MAX_FONT_SCALE) / typography[variant].fontSize;
+  return Math.min(MAX_FONT_SCALE, Math.max(MAX_TITLE_FONT_SCALE, scaleToMatchBody));
 }
 
 export function Text({
