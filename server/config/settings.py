@@ -197,7 +197,7 @@ LOGGING: dict[str, Any] = {
     "filters": {"request_id": {"()": "dito.core.logging.RequestIdFilter"}},
     "formatters": {
         "json": {
-            "()": "pythonjsonlogger.orjson.OrjsonFormatter",
+            "()": "pythonjsonlogger.json.JsonFormatter",
             "fmt": ["levelname", "name", "message"],
             # Django attaches the request, with its query string, and Celery the task's arguments.
             "reserved_attrs": [*RESERVED_ATTRS, "request", "data"],
