@@ -498,6 +498,70 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /deletion-request:
+    get:
+      operationId: getDeletion
+      tags:
+      - deletion-request
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Deletion'
+          description: ''
+        default:
+          description: A refusal or failure
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    post:
+      operationId: requestDeletion
+      tags:
+      - deletion-request
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ActionRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Deletion'
+          description: ''
+        default:
+          description: A refusal or failure
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    delete:
+      operationId: withdrawDeletionRequest
+      tags:
+      - deletion-request
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Deletion'
+          description: ''
+        default:
+          description: A refusal or failure
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /deposits:
     post:
       operationId: createDeposit
@@ -3034,6 +3098,47 @@ components:
       required:
       - balances
       - total
+    Blocker:
+      type: object
+      description: Money that keeps the account open. `id` and `name` are a tab's
+        or a transaction's.
+      properties:
+        kind:
+          enum:
+          - balance
+          - savings
+          - interest
+          - tab
+          - pending_payment
+          type: string
+          x-spec-enum-id: affcd3313a045a21
+        amountMinor:
+          type: integer
+        currency:
+          enum:
+          - USD
+          - EUR
+          - GBP
+          - BRL
+          - MXN
+          - CAD
+          - AUD
+          - CHF
+          - JPY
+          type: string
+          x-spec-enum-id: d8cc9be6f6d9d182
+        id:
+          type: string
+          format: uuid
+          nullable: true
+        name:
+          type: string
+      required:
+      - amountMinor
+      - currency
+      - id
+      - kind
+      - name
     Card:
       type: object
       description: |-
@@ -3898,6 +4003,28 @@ components:
       - currency
       - feeBps
       - unitsPerUsd
+    Deletion:
+      type: object
+      description: |-
+        Declares fields in snake_case and exposes them in camelCase.
+
+        `validated_data` keeps snake_case keys. DRF derives `validate_<field>` hooks from the exposed
+        name, so validate a single field with `validators` instead.
+      properties:
+        requestedAt:
+          type: string
+          format: date-time
+          nullable: true
+        isClosed:
+          type: boolean
+        blockers:
+          type: array
+          items:
+            $ref: '#/components/schemas/Blocker'
+      required:
+      - blockers
+      - isClosed
+      - requestedAt
     DetectPixKeyRequest:
       type: object
       description: |-

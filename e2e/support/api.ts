@@ -62,3 +62,13 @@ export async function readSignInCode(email: string): Promise<string> {
   }).toPass({ timeout: 15_000 });
   return code;
 }
+
+/** Signs `user` in with an emailed code, and returns the new device's session. */
+export async function signInOnAnotherDevice(
+  { user: { email } }: TestUser,
+  deviceName: string,
+): Promise<{ token: string }> {
+  await callApi(null, 'POST /auth/code', { email });
+  const code = await readSignInCode(email);
+  return callApi(null, 'POST /auth/verify', { email, code, deviceName });
+}

@@ -21,6 +21,10 @@ BEAT_SCHEDULE: dict[str, dict[str, Any]] = {
         "task": "dito.pix.tasks.purge_unpaid_parses",
         "schedule": 3600,
     },
+    "retry-open-deletion-requests": {
+        "task": "dito.account_closure.tasks.retry_open_deletion_requests",
+        "schedule": 600,
+    },
     "requeue-pending-pushes": {
         "task": "dito.notifications.tasks.requeue_pending_pushes",
         "schedule": 60,

@@ -41,6 +41,7 @@ INSTALLED_APPS = [
     "dito.recurring",
     "dito.savings",
     "dito.home",
+    "dito.account_closure",
     "dito.assistant",
 ]
 

@@ -18,6 +18,7 @@ urlpatterns = [
     path("", include("dito.notifications.urls")),
     path("", include("dito.fx.urls")),
     path("", include("dito.kyc.urls")),
+    path("", include("dito.account_closure.urls")),
     path("", include("dito.funding.urls")),
     path("", include("dito.pix.urls")),
     path("", include("dito.tabs.urls")),

@@ -1,4 +1,4 @@
-from uuid import uuid4
+from uuid import UUID, uuid4
 
 from django.db import models
 
@@ -19,8 +19,12 @@ class SubmissionState(models.TextChoices):
 OPEN_STATES = [SubmissionState.CHECKING, SubmissionState.IN_REVIEW]
 
 
+def get_photo_directory(user_id: UUID) -> str:
+    return f"kyc/{user_id}"
+
+
 def build_photo_path(submission: "Submission", filename: str) -> str:
-    return f"kyc/{submission.user_id}/{uuid4()}.jpg"
+    return f"{get_photo_directory(submission.user_id)}/{uuid4()}.jpg"
 
 
 class Submission(BaseModel):

@@ -3,12 +3,13 @@ from http import HTTPStatus
 from uuid import UUID
 
 from django.core.files.base import ContentFile
+from django.core.files.storage import default_storage
 
 from dito.accounts.models import KycStatus, User
 from dito.core.errors import RefusalError
 from dito.core.idempotency import make_idempotent
 from dito.core.jobs import enqueue_after_commit
-from dito.kyc.models import AuditAction, Submission
+from dito.kyc.models import AuditAction, Submission, get_photo_directory
 from dito.kyc.tasks import run_automated_check
 from dito.notifications.events import publish_change
 
@@ -41,6 +42,16 @@ def submit_identity(
     publish_change(user.id)
     enqueue_after_commit(run_automated_check, str(submission.id))
     return submission
+
+
+def erase_submissions(*, user: User) -> None:
+    """Delete the submissions and every photo, including those of a rolled-back submission."""
+    user.kyc_submissions.all().delete()
+    directory = get_photo_directory(user.id)
+    if default_storage.exists(directory):
+        _, file_names = default_storage.listdir(directory)
+        for file_name in file_names:
+            default_storage.delete(f"{directory}/{file_name}")
 
 
 def _check_can_submit(user: User) -> None:

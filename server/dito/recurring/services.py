@@ -14,7 +14,10 @@ from dito.contacts.selectors import get_contact, get_recipient
 from dito.contacts.services import mark_contact_used
 from dito.core.errors import RefusalError
 from dito.core.idempotency import make_idempotent
+from dito.core.money import format_money
 from dito.notifications.events import publish_change
+from dito.notifications.models import NotificationCategory
+from dito.notifications.services import notify_user
 from dito.payments.models import Transaction
 from dito.proposals.models import ProposalAction
 from dito.proposals.services import confirm_proposal
@@ -124,6 +127,23 @@ def end_user_schedules(*, user: User) -> None:
     """End every schedule of `user`. Call it before locking balances, as a run does."""
     _end_schedules(user.schedules.filter(is_deleted=False), is_deleted=False)
     publish_change(user.id)
+
+
+def end_schedules_to_recipient(*, recipient: User) -> None:
+    """End the schedules that pay `recipient`. Call it before locking balances, as a run does."""
+    schedules = Schedule.objects.filter(contact__counterparty=recipient).exclude(
+        status=ScheduleStatus.ENDED
+    )
+    for schedule in schedules.select_related("user"):
+        amount = format_money(schedule.amount_minor, schedule.currency)
+        notify_user(
+            user=schedule.user,
+            category=NotificationCategory.RECURRING,
+            title=f"Your {schedule.frequency} transfer of {amount} has ended",
+            body="The recipient closed their account.",
+            link="/recurring",
+        )
+    _end_schedules(schedules, is_deleted=False)
 
 
 def _end_schedules(schedules: QuerySet[Schedule], *, is_deleted: bool) -> None:

@@ -4,6 +4,7 @@ export { api } from './api';
 export { common } from './common';
 export { contacts } from './contacts';
 export { currencies } from './currencies';
+export { deletion } from './deletion';
 export { exchange } from './exchange';
 export { funding } from './funding';
 export { home } from './home';
