@@ -3,7 +3,7 @@
 from dataclasses import fields, replace
 
 from dito.assistant.dialogue.state import DialogueState, Draft, SlotName
-from dito.assistant.language.commands import Command
+from dito.assistant.language.commands import ACTIONS_WITHOUT_RECIPIENT, Command
 from dito.assistant.language.currencies import DOLLAR_CODES
 from dito.assistant.language.entities import Currency, Person
 from dito.assistant.language.intents import Action
@@ -17,13 +17,11 @@ EMPTY_SLOTS = Slots()
 def apply_command(command: Command, state: DialogueState) -> Draft | None:
     """Return the draft after `command`, or None if the command is not about a money action."""
     slots = command.slots
-    if (
-        command.has_pronoun()
-        and not slots.people
-        and state.last_person
-        and not (state.draft and state.draft.slots.people)
-    ):
+    has_person = slots.people or (state.draft and state.draft.slots.people)
+    if command.has_pronoun() and state.last_person and not has_person:
         slots = replace(slots, people=(state.last_person,))
+    if _is_direction_in_doubt(command, state):
+        return Draft(None, _merge_slots(None, EMPTY_SLOTS, slots, command, DialogueState()))
     if state.draft and _continues_draft(command, state.draft, state):
         action = _check_direction(_select_action(command, state.draft), command)
         return Draft(action, _merge_slots(action, state.draft.slots, slots, command, state))
@@ -35,40 +33,60 @@ def apply_command(command: Command, state: DialogueState) -> Draft | None:
 
 
 def _check_direction(action: Action | None, command: Command) -> Action | None:
-    """Return None, which asks for the direction, for a send that is "from" its recipient."""
-    is_contradictory = command.has_reversed_direction() and len(command.slots.people) == 1
-    return None if action is Action.SEND and is_contradictory else action
+    """Return None, which asks for the direction, if the wording contradicts `action`."""
+    return None if command.contradicts(action) and len(command.slots.people) == 1 else action
+
+
+def _is_direction_in_doubt(command: Command, state: DialogueState) -> bool:
+    """After "Who should I ask?", "send 50 to Ana" may be the answer or a change of mind."""
+    draft = state.draft
+    if draft is None or draft.action is not Action.REQUEST or state.proposal_id is not None:
+        return False
+    is_send = command.intent is not None and command.intent.action is Action.SEND
+    return is_send and command.describes_outgoing_payment() and not command.is_correction()
 
 
 def _continues_draft(command: Command, draft: Draft, state: DialogueState) -> bool:
-    new, old = command.slots, draft.slots
+    is_proposed = state.proposal_id is not None
     if command.intent is None:
-        if new == EMPTY_SLOTS or command.is_off_topic():
-            return False
-        is_amendment = command.has_only_values() or command.refers_back() or command.adds_people()
-        return state.proposal_id is None or is_amendment or command.removes_people()
-
-    action = command.intent.action
-    is_complete = bool(new.amount and (new.people or new.tab or new.pix_target))
+        return _is_follow_up(command, draft, is_proposed=is_proposed)
+    action, new, old = command.intent.action, command.slots, draft.slots
     if action in SAVINGS_ACTIONS and draft.action in PERSON_ACTIONS:
         # In "take it out of my savings", savings is where the payment should come from.
-        return (
-            action is Action.SAVINGS_OUT
-            and state.proposal_id is None
-            and (command.refers_back() or bool(old.people))
-        )
-    if action not in PERSON_ACTIONS or draft.action not in PERSON_ACTIONS:
-        is_same_kind = action is draft.action or not command.intent.is_explicit
-        is_restart = is_complete or (new.amount and old.amount and not command.refers_back())
-        return is_same_kind and not is_restart
+        is_funding = action is Action.SAVINGS_OUT and (command.refers_back() or bool(old.people))
+        return is_funding and not is_proposed
+    if action in PERSON_ACTIONS and draft.action in PERSON_ACTIONS:
+        return _continues_payment(command, draft, is_proposed=is_proposed)
+    is_restart = bool(new.amount and old.amount) and not command.refers_back()
+    return action is draft.action and not is_restart
+
+
+def _is_follow_up(command: Command, draft: Draft, *, is_proposed: bool) -> bool:
+    """Values without a verb answer a question, but change a Proposal only if they clearly do."""
+    if command.slots == EMPTY_SLOTS or command.is_off_topic():
+        return False
+    if command.slots.people and draft.action in ACTIONS_WITHOUT_RECIPIENT:
+        return False
+    return (
+        not is_proposed
+        or command.has_only_values()
+        or command.refers_back()
+        or (draft.action is Action.SPLIT and (command.adds_people() or command.removes_people()))
+    )
+
+
+def _continues_payment(command: Command, draft: Draft, *, is_proposed: bool) -> bool:
+    new, old = command.slots, draft.slots
+    has_other_person = bool(new.people and old.people) and not _is_same_person(new, old)
+    is_explicit = command.intent is not None and command.intent.is_explicit
+    if command.states_whole_payment() and has_other_person and is_explicit:
+        return False
     if command.is_correction() or draft.action is None:
         return True
+    is_partial_reference = command.refers_back() and not command.is_complete()
     if _select_action(command, draft) is not draft.action:
-        return command.refers_back() and not is_complete
-    has_other_person = bool(new.people and old.people) and not _is_same_person(new, old)
-    if state.proposal_id is None:
-        return not (is_complete and has_other_person)
-    return (command.refers_back() and not is_complete) or (new != EMPTY_SLOTS and not new.people)
+        return is_partial_reference
+    return not is_proposed or is_partial_reference or (new != EMPTY_SLOTS and not new.people)
 
 
 def _is_same_person(new: Slots, old: Slots) -> bool:
@@ -76,7 +94,7 @@ def _is_same_person(new: Slots, old: Slots) -> bool:
 
 
 def _select_action(command: Command, draft: Draft) -> Action | None:
-    intent, slots = command.intent, command.slots
+    intent = command.intent
     if intent is None or intent.action in SAVINGS_ACTIONS - {draft.action}:
         return draft.action
     if draft.action is None:
@@ -86,7 +104,7 @@ def _select_action(command: Command, draft: Draft) -> Action | None:
     ):
         return draft.action
     # A request is also "sent", so only a whole new payment or "instead" reverses its direction.
-    is_partial_send = intent.action is Action.SEND and not (slots.amount and slots.people)
+    is_partial_send = intent.action is Action.SEND and not command.states_whole_payment()
     if is_partial_send and not command.is_correction():
         return draft.action
     return intent.action

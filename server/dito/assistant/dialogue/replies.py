@@ -29,6 +29,7 @@ PROPOSAL_UNCHANGED = Reply(
     "I didn't follow that, so the card above hasn't changed. "
     "You can give me a new amount, currency or person, or say “never mind”.",
 )
+TOO_LONG = Reply(ReplyKind.UNSUPPORTED, "That's a lot at once. Try one or two short sentences.")
 GREETING = Reply(ReplyKind.ANSWER, f"Hi! {CAPABILITIES}", options=EXAMPLE_OPTIONS)
 THANKS = Reply(ReplyKind.ANSWER, "You're welcome.")
 CANCELLED = Reply(ReplyKind.ANSWER, "Okay, I've cancelled that. No money moved.")

@@ -22,9 +22,13 @@ from dito.assistant.language.commands import Command
 from dito.assistant.language.conversation import Screen, Signal
 from dito.assistant.language.entities import Person
 from dito.assistant.language.intents import Action
+from dito.assistant.language.normalize import count_tokens
 from dito.assistant.language.parser import ParsedMessage, parse_message
 from dito.assistant.language.questions import Question, extract_question
 from dito.assistant.language.topics import Topic
+
+# Parsing time grows with the square of the length.
+MAX_TOKEN_COUNT = 120
 
 
 @dataclass(frozen=True)
@@ -36,6 +40,8 @@ class Turn:
 
 
 def interpret_message(text: str, *, state: DialogueState, wallet: Wallet) -> Turn:
+    if count_tokens(text) > MAX_TOKEN_COUNT:
+        return Turn(replies.TOO_LONG, state)
     is_pix_expected = state.draft is not None and state.draft.action is Action.PIX
     context = replace(wallet.parsing, is_pix_expected=is_pix_expected)
     message = substitute_answer(parse_message(text, context), state=state, context=context)

@@ -29,7 +29,9 @@ AMOUNT_PATTERN = compile_pattern(
 MODIFIER_BEFORE = re.compile(
     r"(?:^| )(?:[-−+*/×x]|minus|negative|plus|point|half(?: of)?(?: the| an?)?|quarter(?: of)?"  # noqa: RUF001
     r"|double|twice|triple|couple(?: of)?|few|several|times|% of(?: the)?|percent of(?: the)?"
-    r"|all but|except|by|\d+(?:rd|th) of(?: the)?|\d/\d(?: of)?)$"
+    r"|(?:share|rest|part|portion|remainder) of(?: the)?|the change from|(?<!it )up to"
+    r"|at least|at most|than|between|(?:all|everything) but|except|by|\d+(?:rd|th) of(?: the)?"
+    r"|\d/\d(?: of)?)$"
 )
 MODIFIER_AFTER = re.compile(
     r"(?:[-–+*/×x%]|percent|plus|minus|point|more|less|extra|twice|and an? (?:half|quarter)"  # noqa: RUF001

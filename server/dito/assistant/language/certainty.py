@@ -13,16 +13,17 @@ from dito.assistant.language.vocabulary import COMMAND_VERB, MONEY_NOUN, is_comm
 # The words that may precede a command's verb, as in "could you also help me to".
 FRAME_WORDS = frozenset(
     """
-    a able actually again ahead alright already also am an and another anyway are assist assistance
-    awesome bank be because btw but can contact cool could day dito do finally first for
-    forgot from fund gladly go going good got great has have hello help helping her hey hi him his
-    hmm hope hoping i if immediately in individual instead interested is it just kindly last lastly
-    let like looking love may maybe me meanwhile more much must my name need needed needing needs
-    next nice no now of oh ok okay one only perfect perhaps person plan planning please pls possibly
-    prefer private privately proceed quick quickly rather ready really receiver recipient remember
-    remembered right say shall should simply so sorry still sure thank thanks that the then thing
-    think this time to too total try uh um up urgently us very want wanted we well who whom
-    will wish with would yeah yep yes yo you your yup
+    a able about actually again ahead almost already alright also am an and another anyway are
+    assist assistance awesome bank be because believe btw but can contact cool could day decided
+    dito do finally first for forgot from fund gladly go going good got great guess has have hello
+    help helping her hey hi him his hmm hope hoping i if immediately in individual instead
+    interested is it just kindly last lastly let like looking love may maybe me meanwhile more much
+    must my name need needed needing needs next nice no now of oh ok okay one only perfect perhaps
+    person plan planning please pls possibly prefer private privately proceed quick quickly rather
+    ready realized really receiver recipient remember remembered reminded reminds right say shall
+    should simply so sorry still supposed sure thank thanks that the then there thing think this
+    time to too total try uh um up urgently us very want wanted we well who whom will wish with
+    would yeah yep yes yo you your yup
     """.split()  # noqa: SIM905
 )
 HEAD = compile_pattern(
@@ -30,6 +31,10 @@ HEAD = compile_pattern(
     MONEY_NOUN,
     r"making|do|doing|get|use|initiate|start|create|process|complete|perform|arrange|tell|remind",
     r"pull|log|record|turn|trade|share|square|stash|borrow|receive|purchase|switch|top",
+)
+AMOUNT = compile_pattern(r"<amount>")
+SECOND_DESTINATION = compile_pattern(
+    r"<currency> (?:and|or)(?: to| into)? <currency>|<tab> .*<tab>|<tab> (?:and|or) the"
 )
 # This wording may mean a savings account at the user's bank.
 BANK_SAVINGS_TRANSFER = compile_pattern(
@@ -44,6 +49,8 @@ def is_uncertain(words: Utterance) -> bool:
         for clause in words.remove(INDIRECT_REQUEST).split_before(CLAUSE_START)
         if any(isinstance(token.entity, Amount | Mention) for token in clause.tokens)
     ]
+    if words.contains(SECOND_DESTINATION):
+        return True
     if words.contains(BANK_SAVINGS_TRANSFER) and not words.get_entity(Mention):
         return True
     amount = words.get_entity(Amount)
@@ -60,6 +67,6 @@ def count_unknown_words(words: Utterance) -> int:
 
 
 def _has_unknown_frame(clause: Utterance) -> bool:
-    head = clause.find_span(HEAD)
+    head = clause.find_span(HEAD) or clause.find_span(AMOUNT)
     frame = head.get_preceding_text().split() if head else []
     return any(word.isalpha() and word not in FRAME_WORDS for word in frame)

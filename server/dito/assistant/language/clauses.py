@@ -21,6 +21,7 @@ class Clause:
     mood: Mood
 
 
+GOVERNING_MOODS = (Mood.QUESTION, Mood.NEGATION)
 POLITE_START = (
     r"(?:please|(?:can|could|would|will) you|(?:can|could|may) i|let (?:us|me)"
     r"|i (?:\S+ )?(?:want|need|would like|have to|wish))"
@@ -34,6 +35,9 @@ CLAUSE_START = compile_pattern(
     r"but|so|because|cause|since(?! <date>| the)|although|though|before(?= i )|then",
     rf"and(?= (?:{POLITE_START}|now|do not|what|how|(?:he|she|they|i) (?!am |will ))(?!\S))",
     r"(?:and|that|which|who)(?= (?:has|have|did) not )",
+    r"(?<=\w )(?<!if )i(?= (?:also |just |still |now )?(?:want|need|would like|have to|wish"
+    r"|must) )",
+    r"and(?= (?:also )?(?:want|need|would like) to )",
     r"(?<=\w )(?<!how )(?<!what )(?<!when )(?<!where )(?<!why )(?<!much )(?:can|could) you",
 )
 FILLER = (
@@ -51,12 +55,15 @@ INDIRECT_REQUEST = compile_pattern(
     r"what i (?:want|need|would like)(?: to do)? is|almost forgot",
     r"not (?:right )?(?:now|yet|today|away|at (?:this|the) (?:time|moment))(?= [^.!])",
     r"(?:be|get|it|money|payment|<amount>) (?:sent|paid|transferred|made|requested|moved)",
-    r"(?:you|to|please) sent",
+    r"(?:you|to|please) sent|amount (?:sent|paid|transferred|requested)|not (?:be )?(?:public"
+    r"|private)",
+    r"is there (?:a|any) way (?:to|(?:i|you) (?:can|could))|how (?:do|can) i(?!.* <amount>)",
+    r"(?:was|am) supposed to",
 )
 QUESTION = compile_pattern(
     r"^(?:what|how|why|when|where|who|which|whose)(?! you get a)",
-    r"^(?:did|does|has|is|are|was|were|am|should|shall i)",
-    r"^(?:do|have|had|would|will) (?:i|we|they|he|she|it|my)|^do you|^have you",
+    r"^(?:did|does|has(?! to)|is(?! for| going)|are|was|were|(?:am|should|shall) (?:i|we))",
+    r"^(?:do|have|had|would|will) (?:i|we|they|he|she|my)|^(?:would|will) it|^(?:do|have) you",
     r"^(?:can|could|will|would) (?:<person>|he|she|they)(?! please)",
     r"(?:know|wonder|wondering|check|see|tell me|sure|confirm|ask|ask <person>) (?:if|whether)",
     r"(?:know|tell me|show me|explain) (?:how|what|why|when|where|who)|how (?:much|many)",
@@ -70,6 +77,7 @@ REPORT = compile_pattern(
     r"got(?! to)|used to|thought|already|usually|always|sometimes|might|noticed|saw|withdrew",
     r"there (?:is|are|seems)|remind me|reminder to|^(?:text|message|email|call)",
     r"tell <person> (?!to)\S+|<person> owes <person>|thanks? (?:you )?for|have been",
+    r"i (?:only |still |now )?have (?:about |only )?<amount>|balance is",
     rf"{THIRD_PARTY} (?:{AUXILIARY} )*(?:{SEND_VERB}|sends|pays|gives)",
     rf"{THIRD_PARTY} (?:{AUXILIARY} )*(?:request|ask)(?:s|ing)?",
 )
@@ -96,7 +104,9 @@ NEGATION = compile_pattern(
 )
 # The verb of "do not, under any circumstances, send" is in a later clause.
 OPEN_NEGATION = compile_pattern(r"(?:do not|never)(?: ever)?$")
-UNFULFILLED_INTENTION = compile_pattern(r"(?:wanted|meant|needed|intended) to .* but")
+UNFULFILLED_INTENTION = compile_pattern(
+    r"(?:wanted|meant|needed|intended) to .* but (?:it|i|only|the|they|he|she|<person>)"
+)
 COMMAND_CUE = compile_pattern(COMMAND_VERB, r"payment|transfer|want|need|like")
 DEBT_QUESTION = compile_pattern(r"^(?:i|<person>) (?:still )?owes? [^.,]*\?$")
 
@@ -117,6 +127,9 @@ def split_clauses(utterance: Utterance) -> list[Clause]:
         mood = Mood.NEGATION if is_negation_open else _classify_mood(text)
         if mood is Mood.DIRECTIVE and continues_sentence and not DIRECTIVE_START.match(text):
             mood = _get_inherited_mood(clauses[-1])
+        elif clauses and words.tokens[0].text == "i" and clauses[-1].mood in GOVERNING_MOODS:
+            # "I don't think I need to pay" and "do I need to pay" are one statement.
+            mood = clauses[-1].mood
         clauses.append(Clause(words, mood))
     return clauses
 

@@ -15,6 +15,7 @@ from dito.assistant.language.slots import (
 from dito.assistant.language.utterance import Utterance, compile_pattern
 from dito.assistant.language.vocabulary import COMMAND_VERB, PUNCTUATION
 
+MAX_UNKNOWN_WORD_COUNT = 4
 ACTIONS_WITHOUT_RECIPIENT = {Action.EXCHANGE, Action.SAVINGS_IN, Action.SAVINGS_OUT}
 SEGMENT_START = compile_pattern(PUNCTUATION, r"and|then|also|plus|but|actually|no|sorry|i mean")
 EDGE_CONNECTOR = compile_pattern(rf"{PUNCTUATION}|and|then|also|plus|but|another")
@@ -23,6 +24,7 @@ CORRECTION = compile_pattern(
     r"(?:make|change|set|switch|update|bump|raise|lower) (?:it|that|this|the)|should be",
 )
 BACK_REFERENCE = compile_pattern(r"it|that|this|same|the (?:money|payment|transfer|request|amount)")
+CONTINUATION = compile_pattern(r"(?:send|transfer) (?:it|this|that)|with <person>")
 PRONOUN = compile_pattern(r"him|her(?! name)|them|he|she")
 ADDITION = compile_pattern(r"^(?:and|add|include|plus|also)|too|as well")
 REMOVAL = compile_pattern(r"(?:remove|without|drop|except|exclude) <person>")
@@ -39,7 +41,19 @@ UNEQUAL_SPLIT = compile_pattern(
     r"%|\d+/\d+(?<!50/50)|percent|shares|unevenly|unequally|each|apiece|per person"
 )
 FURTHER_PAYMENT = compile_pattern(r"^(?:and|also|then) pay (?:the|my|rent)")
-REVERSED_DIRECTION = compile_pattern(r"(?<!<note> )from <person>")
+# Wording that contradicts each direction, as in "transfer 50 from Ana".
+CONTRADICTIONS = {
+    Action.SEND: compile_pattern(r"(?<!<note> )from <person>"),
+    Action.REQUEST: compile_pattern(
+        r"(?:request|requesting|ask for|send me)(?: an?)? transfer(?! request).* to <person>",
+        r"request(?:ing)? to (?:make|send|pay|transfer)|request <amount> (?:to )?be .*to <person>",
+        r"borrow .*to <person>",
+    ),
+}
+OUTGOING_PAYMENT = compile_pattern(
+    r"(?:send|pay|transfer|give) (?:<person> <amount>|<amount> .*to <person>)",
+    r"(?:make|send) a payment(?! request).* to <person>",
+)
 NOT_ENTITY_OR_FILLER = compile_pattern(
     rf"(?!(?:<\w+>|{PUNCTUATION}|please|thanks(?! <person>)|ok|okay|to|from|for|in|on|with|and|my"
     r"|the|just|only"
@@ -67,6 +81,10 @@ class Command:
         )
         return bool(slots.pix_target or (slots.amount and has_destination))
 
+    def states_whole_payment(self) -> bool:
+        """Return False for "send it to Ana for 50", which completes an earlier command."""
+        return self.is_complete() and not self.words.contains(CONTINUATION)
+
     def has_values(self) -> bool:
         return bool(self.slots.amount or self.slots.people or self.slots.tab)
 
@@ -90,7 +108,7 @@ class Command:
 
     def is_off_topic(self) -> bool:
         """Keep "book a table for 4" from answering "How much?"."""
-        allowed_count = 2 if self.slots.currency or self.slots.people else 0
+        allowed_count = MAX_UNKNOWN_WORD_COUNT if self.slots.currency or self.slots.people else 0
         return count_unknown_words(self.words) > allowed_count
 
     def is_uncertain(self) -> bool:
@@ -99,9 +117,11 @@ class Command:
     def names_other_account(self) -> bool:
         return names_other_account(self.words)
 
-    def has_reversed_direction(self) -> bool:
-        """In "transfer 50 from Ana", the verb says send and the preposition says request."""
-        return self.words.contains(REVERSED_DIRECTION)
+    def contradicts(self, action: Action | None) -> bool:
+        return action in CONTRADICTIONS and self.words.contains(CONTRADICTIONS[action])
+
+    def describes_outgoing_payment(self) -> bool:
+        return self.words.contains(OUTGOING_PAYMENT)
 
     def is_unequal_split(self) -> bool:
         return self.words.contains(UNEQUAL_SPLIT) or self.words.contains(OTHER_PAYER)

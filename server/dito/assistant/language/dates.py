@@ -1,10 +1,9 @@
-"""Tag frequencies, durations, dates and periods, relative to the user's own date."""
+"""Tag dates and periods, relative to the user's own date."""
 
 import re
 from collections.abc import Callable, Container
 from datetime import date, datetime, timedelta
 from functools import partial
-from typing import Literal
 
 from babel.dates import get_day_names, get_month_names
 from dateutil import parser as date_parser
@@ -15,8 +14,6 @@ from dito.assistant.language.currencies import UNIT
 from dito.assistant.language.entities import (
     DateRange,
     DateReference,
-    Duration,
-    Frequency,
     UnreadDate,
 )
 from dito.assistant.language.utterance import Span, Utterance, compile_pattern
@@ -41,35 +38,9 @@ DATE_PREPOSITION = (
 VAGUE_COUNTS = {"few": 3, "several": 7, "couple": 2, "couple of": 2}
 DAY_OFFSETS = {"today": 0, "tonight": 0, "this morning": 0, "yesterday": -1, "last night": -1}
 DAY_OFFSETS |= {"tomorrow": 1, "day after tomorrow": 2, "day before yesterday": -2}
-DURATION_UNITS: dict[str, Literal["week", "month", "year"]] = {
-    "week": "week",
-    "month": "month",
-    "year": "year",
-}
-
-UNSUPPORTED_FREQUENCY = compile_pattern(
-    rf"(?:every|each) (?:other|{ORDINAL}|[2-9]|\d\d|few|last) (?:{PERIOD}|{WEEKDAY})s?",
-    r"(?:every|each|per) (?:day|weekday|morning|night|hour|fortnight|quarter|year)",
-    rf"(?:twice|\d times) (?:a|per|every) {PERIOD}",
-    r"daily|hourly|(?:bi|semi) ?(?:weekly|monthly)|fortnightly|quarterly|yearly|annually",
-)
-# "Pay the monthly rent" may mean this month's or every month's.
-UNCLEAR_FREQUENCY = compile_pattern(r"(?:the|my|our|his|her|their) (?P<value>weekly|monthly)")
-WEEKLY = compile_pattern(
-    rf"(?:every|each) (?P<weekday>{WEEKDAY})|(?:on )?(?P<plural>{WEEKDAY})s",
-    r"weekly|(?:every|each|per|once a|/) week|(?<!in )(?<!for )a week(?! ago| from)",
-)
-MONTHLY_PATTERN = compile_pattern(
-    r"monthly|(?:every|each|per|once a|/) month|(?<!in )(?<!for )a month(?! ago| from)",
-    rf"(?:every|each)(?= {ORDINAL})",
-)
 UNREAD_DATE = compile_pattern(
     r"(?:until|till|starting|ending)(?: (?:on|in|from|at|after|the|end|of))*+"
     r" (?!<date>|now|i |further)[^\s<]+(?: \d\d?(?:st|nd|rd|th)?)?"
-)
-DURATION = compile_pattern(
-    r"for (?:the next )?(?P<count>\d{1,3}|a|one) (?P<unit>week|month|year)s?(?! 's| of)",
-    r"(?:for )?(?P<times>\d{1,3}) (?:times|payments)",
 )
 
 
@@ -77,11 +48,6 @@ def tag_dates(
     utterance: Utterance, *, today: date, is_day_first: bool, name_words: Container[str] = ()
 ) -> Utterance:
     """`name_words` keeps a contact called April or June from being read as a month."""
-    utterance = utterance.tag(UNSUPPORTED_FREQUENCY, lambda _: Frequency("unsupported"))
-    utterance = utterance.tag(UNCLEAR_FREQUENCY, lambda _: Frequency("unclear"))
-    utterance = utterance.tag(WEEKLY, partial(_parse_weekly, today=today))
-    utterance = utterance.tag(MONTHLY_PATTERN, lambda _: Frequency("monthly"))
-    utterance = utterance.tag(DURATION, _parse_duration)
     utterance = utterance.tag(
         NUMERIC_DATE, partial(_parse_numeric_date, today=today, is_day_first=is_day_first)
     )
@@ -103,7 +69,7 @@ def _create_reference(start: date, end: date | None = None) -> DateReference:
     return DateReference(past=date_range, future=date_range)
 
 
-def _get_count(text: str) -> int:
+def parse_count(text: str) -> int:
     return int(text) if text.isdigit() else VAGUE_COUNTS.get(text, 1)
 
 
@@ -121,17 +87,6 @@ def _get_month_range(day: date) -> DateRange:
     return DateRange(day.replace(day=1), day + relativedelta(day=31))
 
 
-def _parse_weekly(span: Span, today: date) -> Frequency:
-    weekday = span["weekday"] or span["plural"]
-    first_date = today + relativedelta(weekday=WEEKDAYS[weekday]) if weekday else None
-    return Frequency("weekly", first_date)
-
-
-def _parse_duration(span: Span) -> Duration:
-    count = _get_count(span["count"] or span["times"])
-    return Duration(count, DURATION_UNITS[span["unit"]] if span["unit"] else "payment")
-
-
 def _parse_numeric_date(span: Span, today: date, is_day_first: bool) -> DateReference | None:
     try:
         parsed = date_parser.parse(
@@ -143,27 +98,17 @@ def _parse_numeric_date(span: Span, today: date, is_day_first: bool) -> DateRefe
         return None
     if span["short"]:
         return _find_nearest_dates(today, day=parsed.day, month=parsed.month)
-    return _create_reference(parsed)
+    return _create_reference(parsed) if re.fullmatch(YEAR, str(parsed.year)) else None
 
 
 def _find_nearest_dates(today: date, *, day: int, month: int | None) -> DateReference | None:
     """Return the latest and the next date with this day, or None if there is no such date."""
-    dates = (
-        [
-            occurrence.date()
-            for occurrence in rrule(
-                YEARLY if month else MONTHLY,
-                dtstart=today - relativedelta(years=4 if month else 1),
-                count=24,
-                bymonth=month,
-                bymonthday=day,
-            )
-        ]
-        if _is_valid_day(day, month)
-        else []
-    )
-    if not dates:
+    if not _is_valid_day(day, month):
         return None
+    # Four years back always include a 29 February.
+    start = today - relativedelta(years=4 if month else 1)
+    rule = rrule(YEARLY if month else MONTHLY, start, count=24, bymonth=month, bymonthday=day)
+    dates = [occurrence.date() for occurrence in rule]
     past = max(item for item in dates if item <= today)
     future = min(item for item in dates if item >= today)
     return DateReference(past=DateRange(past, past), future=DateRange(future, future))
@@ -229,14 +174,14 @@ def _parse_calendar_period(span: Span, today: date) -> DateReference:
 
 
 def _parse_trailing_period(span: Span, today: date) -> DateReference:
-    offset = _get_offset(span["period"], _get_count(span["count"]))
+    offset = _get_offset(span["period"], parse_count(span["count"]))
     return _create_reference(today - offset + timedelta(days=1), today)
 
 
 def _parse_offset(span: Span, today: date) -> DateReference | None:
     if not (span["future"] or span["suffix"]):
         return None
-    offset = _get_offset(span["period"], _get_count(span["count"]))
+    offset = _get_offset(span["period"], parse_count(span["count"]))
     return _create_reference(today - offset if span["suffix"] == "ago" else today + offset)
 
 
@@ -268,8 +213,8 @@ DATE_RULES: tuple[tuple[re.Pattern[str], Callable[..., DateReference | None]], .
     (
         compile_pattern(
             rf"(?:^(?={MONTH}$)|{DATE_PREPOSITION} )"
-            rf"(?P<value>(?:the (?:end|month) of )?(?P<month>{MONTH}){OPTIONAL_YEAR})(?! (?:29"
-            r"|3\d)$)"
+            rf"(?P<value>(?:the (?:end|month) of )?(?P<month>{MONTH}){OPTIONAL_YEAR})"
+            r"(?! (?:29|3\d)$)"
         ),
         _parse_month,
     ),

@@ -38,11 +38,12 @@ POLITENESS = compile_pattern(
 VALUE = r"(?:<amount>|<quantity>|<currency>)"
 MONEY = rf"(?:{VALUE}|{MONEY_NOUN})"
 GAP = r"(?: \S+){0,6}?"
-SOMEONE = r"(?:<person>|him|her|them|someone|somebody|(?:a|my) friend)"
+SOMEONE = r"(?:<person>|him|her|them|someone|somebody|(?:a|my) (?:friend|contact)|people)"
 OWN_SAVINGS = (
     r"(?:(?:my|our)(?: dito)? savings?(?: account| balance| pot)?|(?:the )?savings(?! account))"
 )
 DETERMINERS = r"(?: in| all| of| my| some| from| to| into| for)*"
+FIRST_PERSON = r"(?:^|help me |i (?:(?:would|also|want|need|like|wish|have|am|will|to) )*)"
 # In "pay her request" and "on request", the request is not the user's.
 OWN_REQUEST = r"(?<!'s )(?<!his )(?<!her )(?<!their )(?<!pay )(?<!per )(?<!on )request(?:ing)?"
 
@@ -52,6 +53,7 @@ SETTLE = compile_pattern(
     r"(?:pay|clear|close)(?: off| up| out)?(?: what i owe| my (?:share|part|debts?))?"
     r"(?: in| on| of)?(?: the| my| our)? <tab>",
     rf"{SEND_VERB}(?: back)? <person>(?: back)? (?:what|everything|all) i owe",
+    rf"{SEND_VERB} (?:<person>|<amount> to <person>) .*<tab>",
 )
 PIX = compile_pattern(
     rf"<pix>|^pix$|pix(?: <person>)? {VALUE}|(?:via|by|with|using|through|over) pix",
@@ -85,7 +87,7 @@ EXCHANGE = compile_pattern(
     r" (?:to|into|for)(?: my)? <currency>",
 )
 OTHER_PARTY_RECEIVES = compile_pattern(
-    r"<person> (?:to|should|will|must|can|(?:is|needs|wants|has) to)"
+    r"(?:<person>|him|her|them|he|she|friend) (?:to|should|will|must|can|(?:is|needs|wants|has) to)"
     r" (?:receive|borrow|collect|get|have|be (?:paid|sent|receiving|getting))",
     r"let <person> (?:borrow|have)",
 )
@@ -93,15 +95,16 @@ REQUEST = compile_pattern(
     rf"{OWN_REQUEST}(?! (?:that )?you){GAP} (?:{MONEY}|{SOMEONE}|it)",
     rf"(?:{MONEY}|<person>)(?: is)?(?: an?)? request|be requested",
     rf"(?:{MONEY}|person|<person>){GAP} (?:to|am|be) {OWN_REQUEST}",
-    r"(?:^|to |(?:make|send|create|do|start) (?:it )?a )request$",
-    rf"(?:collect|borrow|receive|recover|claim|ask(?:ing)? for){GAP} {MONEY}|collect from",
+    r"(?:^|to |(?:make|send|create|do|start|submit|put in|set up) (?:it )?a )request$",
+    rf"(?:collect|ask(?:ing)? for){GAP} {MONEY}|collect from",
+    rf"{FIRST_PERSON}(?:borrow|receive|recover|claim){GAP} {MONEY}",
     rf"(?:charge|bill|invoice) (?:{SOMEONE}|<amount> to <person>)",
     rf"ask(?:ing)? (?:{SOMEONE} (?:for|{VALUE}|to (?:{SEND_VERB}|chip in))|{VALUE} from)",
     rf"send(?: {SOMEONE})? (?:an?|the)(?: <amount>)? (?:invoice|bill|reminder)",
     rf"(?:{SOMEONE}|he|she|they|friend|who)(?: still| also)? owes? (?:me|us|<amount>)",
     rf"{SEND_VERB} (?:me|us) (?:back|(?:\S+ )?{MONEY}(?! (?:history|details|list)))",
     rf"(?:pay|repay|reimburse|refund) me|{SEND_VERB}{GAP} {MONEY}{GAP} to (?:me|us)",
-    r"i(?: \S+)? (?:want|need|like) to (?:get|be) paid",
+    rf"{FIRST_PERSON}(?:get|be) (?:paid|reimbursed)(?! to)|(?:sent|paid|transferred) to me",
     rf"(?:get|need|want|take|pull) (?:\S+ )?{MONEY}(?: back)?(?: <note>)? (?:from|off) <person>",
     rf"(?:have|get|make|tell|remind|need|want|like) {SOMEONE} (?:to )?{SEND_VERB}",
     rf"^<person> (?:(?:should|must|needs to|has to) )?{SEND_VERB}",
@@ -121,6 +124,9 @@ IMPLIED_SEND = compile_pattern(
     r"^(?:an? )?(?:\S+ )?(?:payment|transfer)$|transferring|to transfer",
     r"(?:<amount>|money) (?:sent|transferred|paid)|be (?:sent|transferred)|(?:you|to) sent",
     r"^<amount>(?: <note>)? to <person>",
+    r"(?:make|do|send) (?:\S+ )?(?:payments|transfers|deposit|remittance)",
+    r"(?:a|another|money|funds?|bank) (?:payment|transfer)|(?:to|help) pay",
+    rf"(?:get|put|place|add|shift|credit|have){GAP} {MONEY}{GAP} (?:to|in|into) {SOMEONE}",
 )
 IMPLIED_REQUEST = compile_pattern(r"^<amount>(?: <note>)? from <person>")
 IMPLIED_RECURRING = compile_pattern(
@@ -129,7 +135,7 @@ IMPLIED_RECURRING = compile_pattern(
 OTHER_PARTY = compile_pattern(
     r"<person>|(?:his|her|their|someone 's|somebody 's|'s) (?:\S+ )?(?:account|savings?)"
 )
-BILL_PAYMENT = compile_pattern(rf"(?:pay|paying) {POSSESSIVE} (?:\S+ ){{0,3}}bills?")
+BILL_PAYMENT = compile_pattern(rf"(?:pay|paying) {POSSESSIVE} (?:\S+ ){{1,3}}bills?")
 
 ACTION_RULES: tuple[tuple[re.Pattern[str], Intent], ...] = (
     (SETTLE, Intent(Action.SETTLE)),

@@ -68,7 +68,8 @@ UNKNOWN_NAME_PATTERNS = tuple(
 UNKNOWN_NAME_START = compile_pattern(
     rf"(?:(?:<amount>|<note>|<currency>|{MONEY_NOUN}|{SEND_VERB}|it|request|going|goes|sent|split"
     rf"|settle|up|actually|no|^)(?: over| back)? ?(?<!\S)(?:to|from|with|between)"
-    rf"|<person>(?: ,)? (?:and|or|,)|(?:name|recipient|contact|receiver) is|named|me(?: ,)? and)"
+    r"|<person>(?: ,)? (?:and|or|,)(?! \S+ (?:it|the|my|this|that|<funding>)(?!\S))|(?:name"
+    r"|recipient|contact|receiver) is|named|me(?: ,)? and)"
     rf" (?:(?:my|the|our) )?(?:(?:{TITLE}|{RELATION}) (?=[^\W\d]))?(?P<value>{WORD})"
 )
 QUALIFIED_PERSON = compile_pattern(

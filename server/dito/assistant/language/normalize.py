@@ -99,7 +99,7 @@ def normalize_text(source: str, *, name_words: Container[str] = ()) -> Utterance
         for token in _tokenize(source)
         for word in _expand_word(token.text, name_words)
     ]
-    return Utterance(source, _convert_number_words(tokens))
+    return Utterance(source, _convert_number_words(_remove_commas_in_numbers(tokens)))
 
 
 @lru_cache(maxsize=50_000)
@@ -110,6 +110,10 @@ def normalize_name(name: str) -> tuple[str, ...]:
         return tuple(part for word in words for part in EXPANSIONS.get(word, word).split())
     tokens = normalize_text(name, name_words=words).tokens
     return tuple(token.text for token in tokens if token.text[-1].isalnum())
+
+
+def count_tokens(source: str) -> int:
+    return sum(1 for _ in TOKEN_PATTERN.finditer(source))
 
 
 def _fold_text(text: str) -> str:
@@ -159,6 +163,17 @@ class _NumberToken(text_to_num.Token):  # type: ignore[misc]
 
     def text(self) -> str:
         return self.word
+
+
+def _remove_commas_in_numbers(tokens: list[Token]) -> list[Token]:
+    """Join "one thousand, two hundred"."""
+    texts = [token.text for token in tokens]
+    return [
+        token
+        for index, token in enumerate(tokens)
+        if texts[index - 1 : index + 1] != ["thousand", ","]
+        or texts[index + 2 : index + 3] != ["hundred"]
+    ]
 
 
 def _convert_number_words(tokens: list[Token]) -> list[Token]:

@@ -10,6 +10,7 @@ from dito.assistant.language.commands import PRONOUN, Command, extract_commands
 from dito.assistant.language.conversation import Screen, Signal, classify_screen, classify_signal
 from dito.assistant.language.currencies import tag_currencies
 from dito.assistant.language.dates import tag_dates
+from dito.assistant.language.frequencies import tag_frequencies
 from dito.assistant.language.names import NameIndex
 from dito.assistant.language.normalize import normalize_text
 from dito.assistant.language.topics import Topic, classify_topic
@@ -62,6 +63,7 @@ def tag_entities(text: str, context: ParsingContext) -> Utterance:
     words = phrases.tag_labelled_notes(words)
     words = mentions.tag_pix_keys(words, is_pix_expected=context.is_pix_expected)
     words = mentions.tag_tabs(words, tabs=context.tabs, contacts=context.contacts)
+    words = tag_frequencies(words, today=context.today)
     words = tag_dates(
         words, today=context.today, is_day_first=context.is_day_first, name_words=context.contacts
     )

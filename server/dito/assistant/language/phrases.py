@@ -16,7 +16,9 @@ WALLET = (
 FUNDING_PATTERN = compile_pattern(
     r"(?:(?:sent|paid|taken|funded) )?(?:from|out of|using|use|via|with|through|by)"
     r"(?: (?:my|the|our|that|this|a))?(?: own)?"
-    rf" (?:(?P<external>{ACCOUNT})(?: (?:account|card))?|{WALLET}(?: account)?|account)"
+    rf" (?:(?P<external>{ACCOUNT})(?: (?:account|card))?|(?P<wallet>{WALLET}(?: account)?"
+    r"|account))",
+    rf"(?:from|out of|using|use|with) my(?: {WORD}){{1,2}}? (?:account|card)",
 )
 PARTY_SIZE = compile_pattern(
     r"(?:(?:in|into) )?(?P<ways>\d\d?) ways?",
@@ -33,7 +35,8 @@ NOTE_END = (
     r"|convert|exchange|buy|add|put|settle|make|use|i|it|also|then|can)|split)(?!\S)"
 )
 NOT_A_NOTE = (
-    rf"(?:me|us|you|him|her|them|it|now|sure|something|someone|somebody|that|this|all|your|is"
+    r"(?:me|us|you|him|her|them|it|now|sure|something|someone|somebody|that|this|all|your|is"
+    r"|making|sending|requesting"
     rf"|<currency>|<person>(?! 's)|<frequency>$|{NOTE_END}|exactly|about|just|only"
     rf"|(?:an?|the|some|this|my)(?: \S+)? (?:{MONEY_NOUN}|total|request|help|friend|<amount>)"
     rf"|{MONEY_NOUN}|(?:his|her|their|my) (?:{ACCOUNT}|account))(?!\S)"
@@ -81,7 +84,7 @@ def _create_note(span: Span, group: str) -> Note:
 
 
 def _parse_funding_source(span: Span) -> FundingSource:
-    if not span["external"]:
+    if span["wallet"]:
         return FundingSource("wallet")
     return FundingSource("savings" if span["external"].startswith("saving") else "external")
 

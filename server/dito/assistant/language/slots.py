@@ -92,6 +92,7 @@ def extract_slots(words: Utterance, *, today: date) -> Slots:
         words = words.remove(COMPANION)
     amount = _extract_amount(words)
     other_currency = words.remove(SOURCE_CURRENCY).remove(TARGET_CURRENCY).get_entity(Currency)
+    pix_targets = words.get_entities(PixTarget)
     end = words.find_entity(END_DATE, DateReference)
     return Slots(
         amount=amount,
@@ -101,7 +102,7 @@ def extract_slots(words: Utterance, *, today: date) -> Slots:
         is_buying=words.contains(BOUGHT_AMOUNT) or None,
         people=_remove_repeated_people(words.get_entities(Person)),
         tab=words.get_entity(TabName),
-        pix_target=words.get_entity(PixTarget),
+        pix_target=pix_targets[0] if len(set(pix_targets)) == 1 else None,
         note=words.get_entity(Note),
         frequency=_select_frequency(words.get_entities(Frequency)),
         start_date=_extract_start_date(words.remove(END_DATE), today),

@@ -1,4 +1,4 @@
-from datetime import date
+from datetime import date, timedelta
 
 from babel.dates import format_date
 
@@ -8,6 +8,8 @@ from dito.assistant.dialogue.wording import format_day, format_on_day
 from dito.assistant.proposals.terms import ProposalTerms
 from dito.recurring.dates import Recurrence
 from dito.recurring.previews import preview_schedule
+
+LONGEST_INTERVAL = timedelta(days=31)
 
 
 def prepare_schedule(user: User, instruction: Instruction, wallet: Wallet) -> ProposalTerms:
@@ -33,5 +35,6 @@ def _describe_schedule(schedule: Schedule, today: date) -> str:
     text = f"every {interval}, starting {format_day(start_date, today=today)}."
     if end_date is None:
         return text
-    due_dates = Recurrence(**vars(schedule)).list_dates(first_day=start_date, last_day=end_date)
+    first_day = max(start_date, end_date - LONGEST_INTERVAL)
+    due_dates = Recurrence(**vars(schedule)).list_dates(first_day=first_day, last_day=end_date)
     return f"{text} The last payment is {format_on_day(due_dates[-1], today=today)}."

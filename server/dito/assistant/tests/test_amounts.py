@@ -49,7 +49,7 @@ def test_amount_is_read_whole(text, expected):
         *("-50", "0", "10.555", "1,00,000", "1 000 dollars", "10-20 dollars", "10 or 20", "1e5"),
         *("20 x 3", "20 + 5", "half of 50", "50%", "two and a half thousand", "a couple hundred"),
         *("12 dollars 5", "for hundred dollars", "2 pizzas", "¥50.5", "€20 CAD", "9" * 40),
-        *("20 dollars and 30 euros", "50 dollars in euros"),
+        *("20 dollars and 30 euros", "50 dollars in euros", "his share of $80", "up to 50"),
     ],
 )
 def test_amount_without_one_exact_reading_is_asked_for(text):

@@ -67,6 +67,7 @@ def test_payment_request_without_values_is_a_request():
         ("add 120 reais for dinner to the Rio tab", "split 12000 BRL Rio trip"),
         ("put 30 on the flat 4b tab", "split 3000 GBP Flat 4B"),
         ("settle up the Rio tab", "settle 0 BRL Rio trip"),
+        ("pay Sam 20 in the Rio tab", "settle 2000 BRL Sam, Rio trip"),
         ("pix 25 reais to ana@example.com", "pix 2500 BRL"),
         ("pix 25 to +55 11 91234-5678", "pix 2500 BRL"),
         ("move 50 into savings", "savings_in 5000 USD"),
@@ -132,6 +133,7 @@ def test_note_is_kept_as_typed(text, expected_note):
         *("I wanted to send Sam 20 but it failed", "I send Sam 20 every week"),
         *("stop sending Mom 100 every month", "change my monthly transfer to Mom to 200"),
         *("text Sam that I'll send 20", "give Sam 5 minutes", "move my meeting with Sam to 5"),
+        *("I have $3000. Let me pay Maria", "Rent is 800. Send money to Maria"),
         *("buy a pound of sugar", "convert 5 pounds to kilograms", "how can I save 20 dollars"),
     ],
 )
@@ -163,7 +165,9 @@ def test_checked_command_is_prepared_after_yes():
     assert describe(interpret("Sam says I owe him 20", "yes")) == "send 2000 USD Sam"
 
 
-@pytest.mark.parametrize("text", ["transfer 50 from Sam", "Sam 50"])
+@pytest.mark.parametrize(
+    "text", ["transfer 50 from Sam", "Sam 50", "I'd like to request a transfer of $50 to Sam"]
+)
 def test_unclear_direction_is_asked_for(text):
     assert get_labels(interpret(text)) == ["Send", "Request"]
 
@@ -193,6 +197,14 @@ def test_second_payment_stays_queued_after_the_first_is_chosen():
 
 def test_split_between_others_checks_that_the_user_has_a_share():
     assert interpret("split 90 between Sam and Ana").pending_slot is SlotName.ACTION
+
+
+def test_second_target_currency_is_not_dropped_in_silence():
+    assert interpret("convert 100 dollars to euros and pounds").pending_slot is SlotName.ACTION
+
+
+def test_very_long_message_is_declined_whole():
+    assert interpret("send Sam 5" + ", and" * 100) == replies.TOO_LONG
 
 
 FRAGMENTS = st.sampled_from(

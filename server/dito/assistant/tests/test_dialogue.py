@@ -101,6 +101,16 @@ def test_request_keeps_its_direction_when_it_is_sent_to_someone():
     assert describe(outcome) == "request 2000 USD Sam"
 
 
+def test_send_given_as_the_answer_to_a_request_asks_for_the_direction():
+    assert get_labels(interpret("request money", "send $20 to Sam")) == ["Send", "Request"]
+
+
+def test_send_keeps_its_direction_when_the_other_person_receives():
+    outcome = interpret("make a payment", "I want her to receive $50", "Maria")
+
+    assert describe(outcome) == "send 5000 USD Maria"
+
+
 def test_question_does_not_end_the_draft():
     outcome = interpret("send Sam money", "what's my balance?", "20")
 

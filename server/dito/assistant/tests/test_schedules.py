@@ -41,6 +41,8 @@ def test_numeric_date_follows_the_locales_order():
         "send Mom 100 monthly starting in June until March 1 2027",
         "send Mom 100 monthly until February 30",
         "send Mom 100 monthly until Easter",
+        "send Mom 100 every Monday and Thursday",
+        "send Mom 100 on the 1st and 15th of every month",
     ],
 )
 def test_timing_that_cannot_be_honoured_is_asked_about(text):
