@@ -8,4 +8,5 @@ export { test } from './fixtures';
 export * from './history';
 export * from './onboarding';
 export * from './payments';
+export * from './pix';
 export * from './schedules';

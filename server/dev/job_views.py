@@ -7,13 +7,19 @@ from rest_framework.response import Response
 
 from dev.views import DevView
 from dito.core.serializers import ApiSerializer, parse_body
+from dito.payments.tasks import resolve_pending_payment
+from dito.pix.models import PixPayment
+from dito.pix.refunds import poll_refunds
 from dito.recurring.runs import run_schedules
 from dito.recurring.selectors import list_due_schedules
 from dito.savings.accrual import accrue_interest
 
 
-class JobSerializer(ApiSerializer):
+class UserJobSerializer(ApiSerializer):
     user_id = serializers.UUIDField()
+
+
+class JobSerializer(UserJobSerializer):
     now = serializers.DateTimeField(default=timezone.now)
 
 
@@ -30,4 +36,15 @@ class SavingsJobView(DevView):
     def post(self, request: Request) -> Response:
         job = parse_body(request, JobSerializer)
         accrue_interest(user_ids=[job["user_id"]], today=job["now"].date())
+        return Response({})
+
+
+class PixJobView(DevView):
+    """Polls the gateway for each of the user's payments now, whether or not a poll is due."""
+
+    def post(self, request: Request) -> Response:
+        user_id = parse_body(request, UserJobSerializer)["user_id"]
+        for payment in PixPayment.objects.filter(user_id=user_id):
+            resolve_pending_payment(str(payment.pk))
+            poll_refunds(payment)
         return Response({})

@@ -9,6 +9,7 @@ __all__ = ["handler404", "handler500", "urlpatterns"]
 urlpatterns = [
     *production_urlpatterns,
     path("dev/users", views.UserListView.as_view()),
+    path("dev/jobs/pix", job_views.PixJobView.as_view()),
     path("dev/jobs/recurring", job_views.RecurringJobView.as_view()),
     path("dev/jobs/savings", job_views.SavingsJobView.as_view()),
     path("dev/emails", views.EmailListView.as_view()),

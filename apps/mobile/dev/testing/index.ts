@@ -3,5 +3,6 @@ export { act, fireEvent, screen, userEvent, waitFor, within } from '@testing-lib
 export * from './fakeBackend';
 export * from './fakeServices';
 export * from './FakeWebSocket';
+export * from './pixSamples';
 export * from './render';
 export * from './samples';
