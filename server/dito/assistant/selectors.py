@@ -13,8 +13,10 @@ from dito.assistant.dialogue.wording import create_option, format_currency_name
 from dito.assistant.language.names import NamedRecord, NameIndex
 from dito.assistant.language.parser import ParsingContext
 from dito.assistant.models import ChatMessage
+from dito.contacts.models import Contact
 from dito.contacts.selectors import list_contacts
 from dito.core.currencies import Currency
+from dito.core.text import normalize_search_text
 from dito.ledger.selectors import get_wallet_balances
 from dito.proposals.models import ProposalState
 from dito.proposals.services import PROPOSAL_LIFETIME
@@ -54,11 +56,7 @@ def get_pending_slot(*, user: User) -> SlotName | None:
 
 
 def get_wallet(*, user: User) -> Wallet:
-    contacts = (
-        list_contacts(user=user)
-        .order_by("-last_used_at", "-id")
-        .values_list("id", "name", "counterparty__handle", "email")
-    )
+    contacts = _list_records(list_contacts(user=user).order_by("-last_used_at", "-id"))
     tabs = list(
         list_tabs(user=user).order_by("-last_activity_at").values_list("id", "name", "currency")
     )
@@ -67,10 +65,7 @@ def get_wallet(*, user: User) -> Wallet:
     return Wallet(
         parsing=ParsingContext(
             today=timezone.localdate(timezone=user.zone_info),
-            contacts=NameIndex(
-                NamedRecord(contact_id, name, handle or "", email)
-                for contact_id, name, handle, email in contacts
-            ),
+            contacts=NameIndex(contacts),
             tabs=NameIndex(NamedRecord(tab_id, name) for tab_id, name, _ in tabs),
             group_symbol=group_symbol,
             is_day_first=is_day_first,
@@ -83,23 +78,34 @@ def get_wallet(*, user: User) -> Wallet:
 
 def list_suggestions(*, user: User) -> list[Option]:
     """Return first messages that work with the user's own contacts, tabs and balances."""
-    wallet = get_wallet(user=user)
-    contacts, tabs = wallet.parsing.contacts, wallet.parsing.tabs
-    recent = [item for item in contacts.records.values() if item.handle][:2]
-    names = [get_unique_name(record, contacts) for record in recent]
-    source = next(iter(wallet.balances_minor), user.display_currency)
+    contacts = list_contacts(user=user).filter(counterparty__isnull=False)
+    recent = _list_records(contacts.order_by("-last_used_at", "-id")[:2])
+    names = [get_unique_name(record, _index_namesakes(user, record)) for record in recent]
+    held = [code for code, amount in get_wallet_balances(user_id=user.id).items() if amount]
+    source = next(iter(held), user.display_currency)
     target = Currency.EUR if source == Currency.USD else Currency.USD
     source_name = "dollars" if source == Currency.USD else format_currency_name(source)
     texts = [
         *(f"Send {name} 20 {source_name}" for name in names[:1]),
         *([f"Split 90 {source_name} with {' and '.join(names)}"] if names else []),
-        *(["Who owes what?"] if tabs.records else []),
-        "How much did I spend this month?" if wallet.balances_minor else "How do I add funds?",
+        *(["Who owes what?"] if list_tabs(user=user).exists() else []),
+        "How much did I spend this month?" if held else "How do I add funds?",
         f"What's 100 {source_name} in {format_currency_name(target)}?",
         "What's my balance?",
         "What's the savings rate?",
     ]
     return [create_option(text) for text in texts[:SUGGESTION_COUNT]]
+
+
+def _list_records(contacts: QuerySet[Contact]) -> list[NamedRecord]:
+    rows = contacts.values_list("id", "name", "counterparty__handle", "email")
+    return [NamedRecord(row_id, name, handle or "", email) for row_id, name, handle, email in rows]
+
+
+def _index_namesakes(user: User, record: NamedRecord) -> NameIndex:
+    """Index the contacts whose name contains `record`'s."""
+    name = normalize_search_text(record.name)
+    return NameIndex(_list_records(list_contacts(user=user).filter(search_name__contains=name)))
 
 
 @lru_cache(maxsize=256)

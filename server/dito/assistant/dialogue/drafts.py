@@ -34,7 +34,7 @@ def apply_command(command: Command, state: DialogueState) -> Draft | None:
 
 def _check_direction(action: Action | None, command: Command) -> Action | None:
     """Return None, which asks for the direction, if the wording contradicts `action`."""
-    return None if command.contradicts(action) and len(command.slots.people) == 1 else action
+    return None if command.contradicts(action) and len(command.slots.people) < 2 else action
 
 
 def _is_direction_in_doubt(command: Command, state: DialogueState) -> bool:
@@ -42,8 +42,12 @@ def _is_direction_in_doubt(command: Command, state: DialogueState) -> bool:
     draft = state.draft
     if draft is None or draft.action is not Action.REQUEST or state.proposal_id is not None:
         return False
-    is_send = command.intent is not None and command.intent.action is Action.SEND
-    return is_send and command.describes_outgoing_payment() and not command.is_correction()
+    intent = command.intent
+    if intent is None or intent.action is not Action.SEND or command.is_retraction():
+        return False
+    return command.describes_outgoing_payment() or (
+        intent.is_explicit and command.states_whole_payment()
+    )
 
 
 def _continues_draft(command: Command, draft: Draft, state: DialogueState) -> bool:
@@ -105,7 +109,7 @@ def _select_action(command: Command, draft: Draft) -> Action | None:
         return draft.action
     # A request is also "sent", so only a whole new payment or "instead" reverses its direction.
     is_partial_send = intent.action is Action.SEND and not command.states_whole_payment()
-    if is_partial_send and not command.is_correction():
+    if is_partial_send and not command.is_retraction():
         return draft.action
     return intent.action
 

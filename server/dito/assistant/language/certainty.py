@@ -31,6 +31,7 @@ HEAD = compile_pattern(
     MONEY_NOUN,
     r"making|do|doing|get|use|initiate|start|create|process|complete|perform|arrange|tell|remind",
     r"pull|log|record|turn|trade|share|square|stash|borrow|receive|purchase|switch|top",
+    r"paid|spent|covered|bought|was",
 )
 AMOUNT = compile_pattern(r"<amount>")
 SECOND_DESTINATION = compile_pattern(

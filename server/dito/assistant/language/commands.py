@@ -6,7 +6,7 @@ from datetime import date
 from dito.assistant.language.certainty import count_unknown_words, is_uncertain
 from dito.assistant.language.clauses import Clause, Mood
 from dito.assistant.language.entities import Amount, Mention, PixTarget
-from dito.assistant.language.intents import Action, Intent, classify_intent
+from dito.assistant.language.intents import OWN_REQUEST, Action, Intent, classify_intent
 from dito.assistant.language.slots import (
     Slots,
     extract_slots,
@@ -19,8 +19,11 @@ MAX_UNKNOWN_WORD_COUNT = 4
 ACTIONS_WITHOUT_RECIPIENT = {Action.EXCHANGE, Action.SAVINGS_IN, Action.SAVINGS_OUT}
 SEGMENT_START = compile_pattern(PUNCTUATION, r"and|then|also|plus|but|actually|no|sorry|i mean")
 EDGE_CONNECTOR = compile_pattern(rf"{PUNCTUATION}|and|then|also|plus|but|another")
+RETRACTION = compile_pattern(
+    r"actually|instead|rather|sorry|oops|wait|i mean|i meant|correction|^no|, no|scratch that"
+)
 CORRECTION = compile_pattern(
-    r"actually|instead|rather|sorry|oops|wait|i mean|i meant|correction|^no|, no|scratch that",
+    RETRACTION.pattern,
     r"(?:make|change|set|switch|update|bump|raise|lower) (?:it|that|this|the)|should be",
 )
 BACK_REFERENCE = compile_pattern(r"it|that|this|same|the (?:money|payment|transfer|request|amount)")
@@ -43,7 +46,7 @@ UNEQUAL_SPLIT = compile_pattern(
 FURTHER_PAYMENT = compile_pattern(r"^(?:and|also|then) pay (?:the|my|rent)")
 # Wording that contradicts each direction, as in "transfer 50 from Ana".
 CONTRADICTIONS = {
-    Action.SEND: compile_pattern(r"(?<!<note> )from <person>"),
+    Action.SEND: compile_pattern(r"(?<!<note> )from <person>", rf"{OWN_REQUEST}(?! (?:that )?you)"),
     Action.REQUEST: compile_pattern(
         r"(?:request|requesting|ask for|send me)(?: an?)? transfer(?! request).* to <person>",
         r"request(?:ing)? to (?:make|send|pay|transfer)|request <amount> (?:to )?be .*to <person>",
@@ -90,6 +93,10 @@ class Command:
 
     def is_correction(self) -> bool:
         return self.words.contains(CORRECTION)
+
+    def is_retraction(self) -> bool:
+        """Return True for "actually" and "instead", but not for "make it private"."""
+        return self.words.contains(RETRACTION)
 
     def refers_back(self) -> bool:
         return self.is_correction() or self.words.contains(BACK_REFERENCE)

@@ -111,6 +111,12 @@ def test_send_keeps_its_direction_when_the_other_person_receives():
     assert describe(outcome) == "send 5000 USD Maria"
 
 
+def test_request_keeps_its_direction_when_an_answer_says_make_it():
+    outcome = interpret("request 20", "send it to Sam and make it private")
+
+    assert describe(outcome) == "request 2000 USD Sam"
+
+
 def test_question_does_not_end_the_draft():
     outcome = interpret("send Sam money", "what's my balance?", "20")
 
