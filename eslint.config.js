@@ -29,6 +29,10 @@ module.exports = defineConfig([
     files: ['apps/mobile/{app,src}/**', 'apps/mobile/index.tsx'],
     ignores: TEST_FILES,
     rules: {
+      'no-restricted-imports': [
+        'error',
+        { name: 'date-fns', message: 'Import date-fns/<function>: Metro bundles the whole index.' },
+      ],
       'import/no-restricted-paths': [
         'error',
         {

@@ -18,7 +18,10 @@ test('Acceptance check 1: Sign-in', async ({ page }) => {
 
   await page.getByLabel('Six-digit code').fill(await readSignInCode(email));
 
+  await expect(page.getByRole('button', { name: 'Get started' })).toBeVisible();
   await expect(page).toHaveURL('/onboarding');
+  await page.getByRole('button', { name: 'Not now' }).click();
+  await expect(page.getByRole('button', { name: 'Send', exact: true })).toBeDisabled();
   await page.goto('/send');
   await expect(page.getByRole('heading', { name: 'Verify your identity first' })).toBeVisible();
 });

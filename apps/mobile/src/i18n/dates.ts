@@ -1,4 +1,8 @@
-import { differenceInCalendarDays, format, isThisYear, isToday, parseISO } from 'date-fns';
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { format } from 'date-fns/format';
+import { isThisYear } from 'date-fns/isThisYear';
+import { isToday } from 'date-fns/isToday';
+import { parseISO } from 'date-fns/parseISO';
 import { getCalendars } from 'expo-localization';
 
 import { i18n } from './instance';

@@ -1,4 +1,9 @@
-import { endOfMonth, isMatch, startOfMonth, startOfYear, subDays, subMonths } from 'date-fns';
+import { endOfMonth } from 'date-fns/endOfMonth';
+import { isMatch } from 'date-fns/isMatch';
+import { startOfMonth } from 'date-fns/startOfMonth';
+import { startOfYear } from 'date-fns/startOfYear';
+import { subDays } from 'date-fns/subDays';
+import { subMonths } from 'date-fns/subMonths';
 
 import type { Transaction } from '@/api';
 import { formatIsoDate, isCurrencyCode, type CurrencyCode } from '@/i18n';

@@ -1,4 +1,4 @@
-import { subYears } from 'date-fns';
+import { subYears } from 'date-fns/subYears';
 import { Controller, useWatch, type UseFormReturn } from 'react-hook-form';
 
 import { formatIsoDate, useTranslation } from '@/i18n';

@@ -1,4 +1,4 @@
-import { format } from 'date-fns';
+import { format } from 'date-fns/format';
 
 import type { PixReceipt } from '@/api';
 import { formatMoney, i18n, parseDate } from '@/i18n';

@@ -1,4 +1,6 @@
-import { format, setHours, startOfToday } from 'date-fns';
+import { format } from 'date-fns/format';
+import { setHours } from 'date-fns/setHours';
+import { startOfToday } from 'date-fns/startOfToday';
 
 import type { Schedule } from '@/api';
 import { formatDate, formatTime, i18n, parseDate } from '@/i18n';

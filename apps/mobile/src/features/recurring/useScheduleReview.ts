@@ -1,4 +1,4 @@
-import { isToday } from 'date-fns';
+import { isToday } from 'date-fns/isToday';
 import type { Href } from 'expo-router';
 
 import { createSchedule, previewSchedule, type Schedule } from '@/api';
