@@ -85,5 +85,5 @@ const styles = StyleSheet.create({
   },
   stacked: { flexDirection: 'column', alignItems: 'flex-start' },
   label: { flexShrink: 0, maxWidth: '55%' },
-  value: { flexShrink: 1, maxWidth: '100%' },
+  value: { flexShrink: 1, minWidth: 0, maxWidth: '100%' },
 });

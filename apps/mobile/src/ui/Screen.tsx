@@ -1,5 +1,5 @@
 import { useState, type ReactNode } from 'react';
-import { View, type StyleProp, type ViewStyle } from 'react-native';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -36,16 +36,19 @@ export function Screen({
   const bottomInset = useBottomInset();
   const refreshControl = usePullToRefresh(onRefresh);
   const [footerHeight, setFooterHeight] = useState(0);
+  const [isScrolled, setIsScrolled] = useState(false);
 
   return (
     <View style={[styles.screen, { paddingTop: insets.top }]}>
       <ScreenHeader {...headerProps} />
+      <View style={[styles.separator, isScrolled && styles.visibleSeparator]} />
       {scrollable ? (
         <KeyboardAwareScrollView
           bottomOffset={(footer ? footerHeight : 0) + spacing.xxxl}
           keyboardDismissMode="interactive"
           keyboardShouldPersistTaps="handled"
           refreshControl={refreshControl}
+          onScroll={({ nativeEvent }) => setIsScrolled(nativeEvent.contentOffset.y > spacing.sm)}
           style={styles.body}
           contentContainerStyle={[
             styles.content,
@@ -74,6 +77,8 @@ export function Screen({
 
 const useStyles = createStyles(({ colors }) => ({
   screen: { flex: 1, backgroundColor: colors.canvas },
+  separator: { height: StyleSheet.hairlineWidth },
+  visibleSeparator: { backgroundColor: colors.border },
   body: { flex: 1 },
   content: {
     flexGrow: 1,

@@ -1,10 +1,9 @@
 import { router } from 'expo-router';
-import { StyleSheet, View } from 'react-native';
 
 import type { TransactionDetail, TransactionParty } from '@/api';
 import { useTranslation } from '@/i18n';
 import { useMoneyLock } from '@/session';
-import { Button, spacing } from '@/ui';
+import { Button, ButtonRow } from '@/ui';
 
 /** For a send, the form is prefilled with the amount and currency that the recipient got. */
 function getSendHref(transaction: TransactionDetail, { contactId, person }: TransactionParty) {
@@ -27,13 +26,12 @@ export function TransactionActions({ transaction }: { transaction: TransactionDe
 
   if (party === null && !canSplit) return null;
   return (
-    <View style={styles.actions}>
+    <ButtonRow>
       {party && (
         <Button
           label={t(isSend ? 'activity.detail.sendAgain' : 'activity.detail.sendBack')}
           size="compact"
           disabled={isLocked}
-          style={styles.action}
           onPress={() => router.push(getSendHref(transaction, party))}
         />
       )}
@@ -43,15 +41,9 @@ export function TransactionActions({ transaction }: { transaction: TransactionDe
           variant="secondary"
           size="compact"
           disabled={isLocked}
-          style={styles.action}
           onPress={() => router.push({ pathname: '/add-expense', params: { transactionId: id } })}
         />
       )}
-    </View>
+    </ButtonRow>
   );
 }
-
-const styles = StyleSheet.create({
-  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  action: { flexGrow: 1, minWidth: '45%' },
-});

@@ -28,7 +28,8 @@ export function TransactionRow({
   const { id, type, status, title, note, createdAt } = transaction;
   const { primary, secondary } = getDisplayedAmounts(transaction, listCurrency);
   const typeName = t(`activity.types.${type}`);
-  const description = note || (typeName === title ? '' : typeName);
+  const titleStatesType = title === typeName || type === 'savings_in' || type === 'savings_out';
+  const description = note || (titleStatesType ? '' : typeName);
   const time = showDay ? formatRelativeDay(createdAt) : formatTime(createdAt);
 
   return (
