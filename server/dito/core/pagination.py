@@ -2,6 +2,7 @@
 
 from datetime import datetime
 from functools import cache
+from operator import attrgetter
 from typing import Any, NamedTuple
 from uuid import UUID
 
@@ -41,14 +42,24 @@ class PageQuerySerializer(ApiSerializer):
 
 
 def get_page(
-    queryset: QuerySet, *, cursor: Cursor | None = None, timestamp_field: str = "created_at"
+    *querysets: QuerySet, cursor: Cursor | None = None, timestamp_field: str = "created_at"
 ) -> Page:
-    """Return the rows after `cursor`, ordered by `timestamp_field` and UUID, descending."""
+    """Return the rows after `cursor`, ordered by `timestamp_field` and UUID, descending.
+
+    Disjoint `querysets` are merged. Each can follow its own index, which their `OR` cannot.
+    """
+    is_after_cursor = Q()
     if cursor is not None:
-        queryset = queryset.filter(**{f"{timestamp_field}__lte": cursor.timestamp}).exclude(
-            Q(**{timestamp_field: cursor.timestamp}) & Q(id__gte=cursor.row_id)
+        is_after_cursor = Q(**{f"{timestamp_field}__lte": cursor.timestamp}) & ~Q(
+            **{timestamp_field: cursor.timestamp}, id__gte=cursor.row_id
         )
-    rows = list(queryset.order_by(f"-{timestamp_field}", "-id")[: PAGE_SIZE + 1])
+    ordering = (f"-{timestamp_field}", "-id")
+    rows = [
+        row
+        for queryset in querysets
+        for row in queryset.filter(is_after_cursor).order_by(*ordering)[: PAGE_SIZE + 1]
+    ]
+    rows.sort(key=attrgetter(timestamp_field, "id"), reverse=True)
     if len(rows) <= PAGE_SIZE:
         return Page(rows, None)
     last_row = rows[PAGE_SIZE - 1]

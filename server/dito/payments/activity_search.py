@@ -4,8 +4,8 @@ import re
 from decimal import Decimal
 
 from django.db.models import Expression, F, Func, Q, TextField, Value
-from django.db.models.functions import Lower, StrIndex
-from django.db.models.lookups import GreaterThan, Range
+from django.db.models.functions import Lower
+from django.db.models.lookups import Range
 
 from dito.core.currencies import Currency, get_decimal_count
 
@@ -33,9 +33,7 @@ def build_search_filter(search: str) -> Q:
 
 
 def _build_text_filter(word: str) -> Q:
-    # The subquery makes PostgreSQL normalize `word` once rather than once per row.
-    normalized_word = Func(build_search_text(Value(word)), template="(SELECT %(expressions)s)")
-    return Q(GreaterThan(StrIndex("search_text", normalized_word), 0))
+    return Q(search_text__contains=build_search_text(Value(word)))
 
 
 def _build_amount_filter(word: str) -> Q:
@@ -53,9 +51,8 @@ def _build_amount_filter(word: str) -> Q:
         currencies = [code for code in Currency.values if get_decimal_count(code) == decimal_count]
         min_minor = int(amount.scaleb(decimal_count))
         bounds = (min_minor, min_minor + 10 ** (decimal_count - len(fraction)) - 1)
-        is_own_amount = Q(amount_minor__range=bounds) | Range(
-            F("amount_minor") + F("fee_minor"), bounds
-        )
+        is_total = Q(Range(F("amount_minor") + F("fee_minor"), bounds), fee_minor__gt=0)
+        is_own_amount = Q(amount_minor__range=bounds) | is_total
         amount_filter |= is_own_amount & Q(currency__in=currencies)
         amount_filter |= Q(counter_amount_minor__range=bounds) & Q(counter_currency__in=currencies)
     return amount_filter

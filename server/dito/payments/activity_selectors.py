@@ -27,7 +27,10 @@ def list_transactions(
     start_date: date | None = None,
     end_date: date | None = None,
 ) -> QuerySet[Transaction]:
-    """`start_date` and `end_date` are inclusive days in the user's time zone."""
+    """Evaluate a filtered result inside `use_custom_plans`.
+
+    `start_date` and `end_date` are inclusive days in the user's time zone.
+    """
     transactions = Transaction.objects.filter(build_search_filter(search), user=user)
     if transaction_types:
         transactions = transactions.filter(type__in=transaction_types)

@@ -1,5 +1,6 @@
 from datetime import timedelta
 
+from django.contrib.postgres.indexes import GinIndex, OpClass
 from django.db import models
 from django.db.models.functions import Concat
 from django.utils import timezone
@@ -97,10 +98,32 @@ class Transaction(BaseModel):
         ]
         indexes = [
             models.Index(name="transaction_by_user", fields=["user", "-created_at", "-id"]),
+            models.Index(name="transaction_by_type", fields=["user", "type", "-created_at"]),
+            models.Index(name="transaction_by_currency", fields=["user", "currency"]),
+            models.Index(name="transaction_by_counterparty", fields=["user", "counterparty"]),
             models.Index(
-                name="transaction_pending",
-                fields=["user"],
-                condition=models.Q(status=TransactionStatus.PENDING),
+                name="transaction_not_completed",
+                fields=["status", "user"],
+                condition=~models.Q(status=TransactionStatus.COMPLETED),
+            ),
+            # One index for each thing that a search word can match.
+            GinIndex(
+                models.F("user"),
+                OpClass("search_text", "gin_trgm_ops"),
+                name="transaction_by_text",
+                gin_pending_list_limit=256,
+            ),
+            models.Index(name="transaction_by_amount", fields=["user", "amount_minor"]),
+            models.Index(
+                models.F("user"),
+                models.F("amount_minor") + models.F("fee_minor"),
+                name="transaction_by_total",
+                condition=models.Q(fee_minor__gt=0),
+            ),
+            models.Index(
+                name="transaction_by_counter_amount",
+                fields=["user", "counter_amount_minor"],
+                condition=models.Q(counter_amount_minor__isnull=False),
             ),
         ]
 
@@ -158,9 +181,11 @@ class MoneyRequest(BaseModel):
             )
         ]
         indexes = [
-            models.Index(name="request_by_payer", fields=["payer", "status", "-created_at"]),
+            models.Index(name="request_by_payer", fields=["payer", "-created_at"]),
+            models.Index(name="request_by_requester", fields=["requester", "-created_at"]),
+            models.Index(name="request_by_payer_status", fields=["payer", "status", "-created_at"]),
             models.Index(
-                name="request_by_requester", fields=["requester", "status", "-created_at"]
+                name="request_by_requester_status", fields=["requester", "status", "-created_at"]
             ),
         ]
 

@@ -1,3 +1,5 @@
+from functools import cached_property
+
 from drf_spectacular.utils import extend_schema_field
 from rest_framework import serializers
 
@@ -41,7 +43,11 @@ class MoneyRequestSerializer(ApiSerializer):
             person = Person(money_request.requester_name, money_request.requester)
         else:
             person = Person(money_request.payer_name, money_request.payer)
-        return PersonSerializer(person).data
+        return self.person_serializer.to_representation(person)
+
+    @cached_property
+    def person_serializer(self) -> PersonSerializer:
+        return PersonSerializer()
 
 
 MoneyRequestPageSerializer = build_page_serializer(MoneyRequestSerializer)

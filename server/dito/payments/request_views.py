@@ -19,6 +19,7 @@ from dito.payments.request_selectors import (
     preview_request_payment,
 )
 from dito.payments.request_serializers import (
+    DIRECTIONS,
     CreateMoneyRequestSerializer,
     MoneyRequestPageSerializer,
     MoneyRequestQuerySerializer,
@@ -44,9 +45,13 @@ class RequestListView(MoneyView):
         responses=MoneyRequestPageSerializer,
     )
     def get(self, request: UserRequest) -> Response:
-        filters = parse_query(request, MoneyRequestQuerySerializer)
-        cursor = filters.pop("cursor")
-        page = get_page(list_money_requests(user=request.user, **filters), cursor=cursor)
+        query = parse_query(request, MoneyRequestQuerySerializer)
+        requests_by_direction = [
+            list_money_requests(user=request.user, direction=direction, status=query.get("status"))
+            for direction in DIRECTIONS
+            if direction == query.get("direction", direction)
+        ]
+        page = get_page(*requests_by_direction, cursor=query["cursor"])
         return Response(MoneyRequestPageSerializer(page, context={"user": request.user}).data)
 
     @extend_schema(

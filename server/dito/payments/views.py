@@ -1,3 +1,4 @@
+from contextlib import nullcontext
 from http import HTTPStatus
 
 from drf_spectacular.utils import extend_schema
@@ -5,6 +6,7 @@ from rest_framework.response import Response
 from rest_framework.views import APIView
 
 from dito.accounts.authentication import UserRequest
+from dito.core.database import use_custom_plans
 from dito.core.pagination import get_page
 from dito.core.serializers import ActionSerializer, parse_body, parse_query
 from dito.payments.activity_selectors import list_transactions
@@ -36,7 +38,8 @@ class TransactionListView(MoneyView):
     def get(self, request: UserRequest) -> Response:
         filters = parse_query(request, TransactionQuerySerializer)
         cursor = filters.pop("cursor")
-        page = get_page(list_transactions(user=request.user, **filters), cursor=cursor)
+        with use_custom_plans() if any(filters.values()) else nullcontext():
+            page = get_page(list_transactions(user=request.user, **filters), cursor=cursor)
         return Response(TransactionPageSerializer(page).data)
 
     @extend_schema(

@@ -20,6 +20,7 @@ from dito.assistant.dialogue.wording import (
 from dito.assistant.language.entities import DateRange
 from dito.assistant.language.questions import Question
 from dito.contacts.selectors import get_contact
+from dito.core.database import use_custom_plans
 from dito.core.money import format_money
 from dito.core.serializers import convert_to_camel_case
 from dito.payments.activity_selectors import list_transactions
@@ -34,6 +35,7 @@ TYPES_BY_DIRECTION = {"incoming": (TransactionType.RECEIVE,), "outgoing": SPENDI
 NOUNS_BY_DIRECTION = {"incoming": "payment", "outgoing": "payment", None: "transaction"}
 
 
+@use_custom_plans()
 def answer_transactions(user: User, question: Question, wallet: Wallet) -> Reply:
     transactions = _filter_transactions(user, question)
     row_count = min(question.row_count or DEFAULT_ROW_COUNT, MAX_ROW_COUNT)
@@ -53,6 +55,7 @@ def answer_transactions(user: User, question: Question, wallet: Wallet) -> Reply
     return Reply(ReplyKind.ANSWER, text, rows=rows, link=_create_activity_link(question, wallet))
 
 
+@use_custom_plans()
 def answer_spending(user: User, question: Question, wallet: Wallet) -> Reply:
     today = wallet.parsing.today
     if not (question.period or question.person or question.search_text):

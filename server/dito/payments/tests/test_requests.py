@@ -3,7 +3,7 @@ from datetime import timedelta
 import pytest
 from django.utils import timezone
 
-from dev.factories import create_sample_user, fund_wallet
+from dev.factories import create_sample_contact, create_sample_user, fund_wallet
 from dev.testing import create_client, get_balances, post_action
 
 
@@ -83,3 +83,14 @@ def test_reminder_is_allowed_again_after_a_day(request_path, api, time_machine):
     time_machine.move_to(timezone.now() + timedelta(days=1))
 
     assert post_action(api, f"{request_path}/remind").status_code == 200
+
+
+def test_list_merges_both_directions_newest_first(request_path, api, user, contact, contact_api):
+    reverse_contact = create_sample_contact(owner=contact.counterparty, counterparty=user)
+    post_action(
+        contact_api, "/requests", contactId=reverse_contact.id, amountMinor=1, currency="USD"
+    )
+
+    directions = [row["direction"] for row in api.get("/requests").json()["results"]]
+
+    assert directions == ["incoming", "outgoing"]
