@@ -6,6 +6,8 @@ export * from './generated/@tanstack/react-query.gen';
 export * from './generated/sdk.gen';
 export type * from './generated/types.gen';
 export { OfflineBanner } from './OfflineBanner';
+export { getCreatedAt, PagedList } from './PagedList';
+export { flattenPages, PAGINATION } from './pagination';
 export { QueryState } from './QueryState';
 export { UPLOAD_OPTIONS } from './upload';
 export { useIdempotentMutation } from './useIdempotentMutation';

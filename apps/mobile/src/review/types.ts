@@ -36,7 +36,7 @@ export interface ReviewRequest<TPreview extends Preview = Preview> {
   /** Must depend only on its argument and on constants, because Retry calls it again. */
   confirm(input: { idempotencyKey: string; preview: TPreview }): Promise<ActionResult>;
   /** The line under the amount, in place of the preview's `recipient`: "To Savings". */
-  getSubtitle?(preview: TPreview): string;
+  getSubtitle?(preview: TPreview): string | undefined;
   /** Rows above the standard ones. */
   getRows?(preview: TPreview): ReviewRow[];
   omittedRows?: StandardRowName[];

@@ -4,6 +4,7 @@ export const api = {
   unexpectedError: 'Something went wrong on our side. Try again in a moment.',
   offline: 'You’re offline',
   unreachable: 'We can’t reach Dito',
+  nextPageFailed: 'We couldn’t load more.',
   refreshFailed: 'We couldn’t refresh this',
   asOf: 'Showing figures as of {{time}}',
   notCached: 'This will load as soon as you’re connected again.',

@@ -20,3 +20,4 @@ export { savings } from './savings';
 export { send } from './send';
 export { session } from './session';
 export { signIn } from './signIn';
+export { tabs } from './tabs';

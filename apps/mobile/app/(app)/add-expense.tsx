@@ -1,0 +1,1 @@
+export { AddExpenseScreen as default } from '@/features/tabs/expenseForm/AddExpenseScreen';

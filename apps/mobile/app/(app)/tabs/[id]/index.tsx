@@ -1,0 +1,1 @@
+export { TabScreen as default } from '@/features/tabs/TabScreen';

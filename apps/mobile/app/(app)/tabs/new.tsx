@@ -1,0 +1,1 @@
+export { NewTabScreen as default } from '@/features/tabs/NewTabScreen';

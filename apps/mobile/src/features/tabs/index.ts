@@ -1,0 +1,2 @@
+export { useSettlementReview } from './settle/useSettlementReview';
+export { useSplitReview } from './useSplitReview';
