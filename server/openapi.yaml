@@ -2116,12 +2116,12 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
-  /tabs/{id}/entries/{entry_id}:
+  /tabs/{id}/entries/{entryId}:
     get:
       operationId: getTabEntry
       parameters:
       - in: path
-        name: entry_id
+        name: entryId
         schema:
           type: string
           format: uuid
@@ -2149,12 +2149,12 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
-  /tabs/{id}/entries/{entry_id}/delete:
+  /tabs/{id}/entries/{entryId}/delete:
     post:
       operationId: deleteTabEntry
       parameters:
       - in: path
-        name: entry_id
+        name: entryId
         schema:
           type: string
           format: uuid
@@ -2188,12 +2188,12 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
-  /tabs/{id}/entries/{entry_id}/restore:
+  /tabs/{id}/entries/{entryId}/restore:
     post:
       operationId: restoreTabEntry
       parameters:
       - in: path
-        name: entry_id
+        name: entryId
         schema:
           type: string
           format: uuid
@@ -2298,12 +2298,12 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
-  /tabs/{id}/expenses/{expense_id}:
+  /tabs/{id}/expenses/{expenseId}:
     put:
       operationId: updateExpense
       parameters:
       - in: path
-        name: expense_id
+        name: expenseId
         schema:
           type: string
           format: uuid
@@ -2337,12 +2337,12 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
-  /tabs/{id}/expenses/{expense_id}/accept:
+  /tabs/{id}/expenses/{expenseId}/accept:
     post:
       operationId: acceptShare
       parameters:
       - in: path
-        name: expense_id
+        name: expenseId
         schema:
           type: string
           format: uuid
@@ -2376,12 +2376,12 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
-  /tabs/{id}/expenses/{expense_id}/dispute:
+  /tabs/{id}/expenses/{expenseId}/dispute:
     post:
       operationId: disputeShare
       parameters:
       - in: path
-        name: expense_id
+        name: expenseId
         schema:
           type: string
           format: uuid
@@ -2481,7 +2481,7 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
-  /tabs/{id}/members/{member_id}/remove:
+  /tabs/{id}/members/{memberId}/remove:
     post:
       operationId: removeTabMember
       parameters:
@@ -2492,7 +2492,7 @@ paths:
           format: uuid
         required: true
       - in: path
-        name: member_id
+        name: memberId
         schema:
           type: string
           format: uuid

@@ -10,3 +10,4 @@ export * from './onboarding';
 export * from './payments';
 export * from './pix';
 export * from './schedules';
+export * from './tabs';

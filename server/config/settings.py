@@ -172,6 +172,7 @@ SPECTACULAR_SETTINGS = {
     "TITLE": "Dito API",
     "VERSION": "1.0.0",
     "COMPONENT_SPLIT_REQUEST": True,
+    "CAMELIZE_NAMES": True,
     "SCHEMA_PATH_PREFIX": "/",
     # Enums stay inline, because several resources have their own `status` and `type`.
     "POSTPROCESSING_HOOKS": [],

@@ -18,12 +18,14 @@ import {
 import { buildListItems, type ListItem } from './listItems';
 import { QueryState } from './QueryState';
 
-interface PagedListProps<Row> {
+export interface PagedListProps<Row> {
   query: UseInfiniteQueryResult<Row[], unknown>;
   renderRow: (row: Row) => ReactNode;
   /** Groups the rows into one card a day. Define it outside the component. */
   getTimestamp?: (row: Row) => string;
   header?: ReactNode;
+  /** Shown with the loaded list, above its first row. */
+  leadingSection?: ReactNode;
   emptyView?: ReactNode;
   onRefresh?: () => Promise<unknown>;
   testID?: string;
@@ -39,6 +41,7 @@ export function PagedList<Row extends { id: string }>({
   renderRow,
   getTimestamp,
   header,
+  leadingSection,
   emptyView,
   onRefresh = query.refetch,
   testID,
@@ -91,7 +94,12 @@ export function PagedList<Row extends { id: string }>({
         <View style={[styles.header, !getTimestamp && styles.ungroupedHeader]}>
           {header}
           <QueryState query={query} skeleton={<SkeletonList rowCount={6} />}>
-            {(rows) => rows.length === 0 && emptyView}
+            {(rows) => (
+              <>
+                {leadingSection}
+                {rows.length === 0 && emptyView}
+              </>
+            )}
           </QueryState>
         </View>
       }

@@ -15,6 +15,7 @@ import {
   listRequestsInfiniteOptions,
   listTransactionsInfiniteOptions,
   listTransactionsInfiniteQueryKey,
+  PAGINATION,
   useConnectivity,
   type GetStatementData,
   type Home,
@@ -26,11 +27,6 @@ import { useServices } from '@/services';
 export type TransactionFilters = NonNullable<GetStatementData['query']>;
 
 const STATEMENT_TIMEOUT_MS = 60_000;
-
-const PAGINATION = {
-  initialPageParam: {},
-  getNextPageParam: (page: { next: string | null }) => page.next,
-};
 
 export function useTransactions(filters: TransactionFilters) {
   const isOnline = useConnectivity() === 'online';

@@ -6,6 +6,7 @@ import {
   listContactsInfiniteOptions,
   lookUpHandle,
   removeContact,
+  PAGINATION,
   updateContact,
   useIdempotentMutation,
 } from '@/api';
@@ -18,8 +19,7 @@ export interface ContactValues {
 export function useContacts(search: string) {
   return useInfiniteQuery({
     ...listContactsInfiniteOptions({ query: { search } }),
-    initialPageParam: {},
-    getNextPageParam: (page) => page.next,
+    ...PAGINATION,
     select: (data) => data.pages.flatMap((page) => page.results),
     placeholderData: keepPreviousData,
   });

@@ -8,6 +8,7 @@ import {
   listNotificationsInfiniteOptions,
   listSessionsOptions,
   revokeSession,
+  PAGINATION,
   updateMe,
   updateNotificationSettings,
   type PatchedNotificationSettingsRequest,
@@ -25,8 +26,7 @@ export function useUpdateProfile() {
 export function useNotifications() {
   return useInfiniteQuery({
     ...listNotificationsInfiniteOptions(),
-    initialPageParam: {},
-    getNextPageParam: (page) => page.next,
+    ...PAGINATION,
     select: (data) => data.pages.flatMap((page) => page.results),
   });
 }

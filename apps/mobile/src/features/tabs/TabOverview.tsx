@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import type { Tab } from '@/api';
 import { formatMoney, useTranslation } from '@/i18n';
 import { useMoneyLock } from '@/session';
-import { Button, Card, Group, Section, spacing, Text } from '@/ui';
+import { Button, ButtonRow, Card, Group, Section, spacing, Text } from '@/ui';
 
 import { listCurrentMembers } from './memberNames';
 import { AddPeopleRow } from './members/AddPeopleRow';
@@ -32,12 +32,11 @@ export function TabOverview({ tab }: { tab: Tab }) {
             {t('tabs.detail.totalSpent', { amount: formatMoney(tab.spentMinor, tab.currency) })}
           </Text>
         </View>
-        <View style={styles.actions}>
+        <ButtonRow>
           <Button
             label={t('tabs.addExpense')}
             size="compact"
             disabled={isLocked}
-            style={styles.action}
             onPress={() => router.push(`/add-expense?tabId=${tab.id}`)}
           />
           <Button
@@ -45,10 +44,9 @@ export function TabOverview({ tab }: { tab: Tab }) {
             size="compact"
             variant="secondary"
             disabled={isLocked}
-            style={styles.action}
             onPress={() => router.push(`/tabs/${tab.id}/settle`)}
           />
-        </View>
+        </ButtonRow>
       </Card>
       <Section
         title={t('tabs.detail.balances')}
@@ -67,6 +65,4 @@ export function TabOverview({ tab }: { tab: Tab }) {
 
 const styles = StyleSheet.create({
   card: { gap: spacing.lg },
-  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  action: { flexGrow: 1, minWidth: '40%' },
 });

@@ -7,7 +7,6 @@ import {
   createTab,
   deleteTabEntry,
   disputeShare,
-  flattenPages,
   getSettlementPlanOptions,
   getTabEntryOptions,
   getTabOptions,
@@ -33,7 +32,11 @@ import {
 type Values<Request> = Omit<Request, 'idempotencyKey'>;
 
 export function useTabs() {
-  return useInfiniteQuery({ ...listTabsInfiniteOptions(), ...PAGINATION, select: flattenPages });
+  return useInfiniteQuery({
+    ...listTabsInfiniteOptions(),
+    ...PAGINATION,
+    select: ({ pages }) => pages.flatMap((page) => page.results),
+  });
 }
 
 export function useNetSummary() {
@@ -52,7 +55,8 @@ export function useEntries(id: string) {
   return useInfiniteQuery({
     ...listTabEntriesInfiniteOptions({ path: { id } }),
     ...PAGINATION,
-    select: flattenPages,
+    initialPageParam: { path: { id } },
+    select: ({ pages }) => pages.flatMap((page) => page.results),
   });
 }
 
@@ -67,7 +71,8 @@ export function useEvents(
   return useInfiniteQuery({
     ...listTabEventsInfiniteOptions({ path: { id }, query: { entryId } }),
     ...PAGINATION,
-    select: flattenPages,
+    initialPageParam: { path: { id } },
+    select: ({ pages }) => pages.flatMap((page) => page.results),
     enabled,
   });
 }

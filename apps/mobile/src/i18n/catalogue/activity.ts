@@ -68,7 +68,6 @@ export const activity = {
     action: 'Add funds',
   },
   noMatches: { title: 'Nothing matches', message: 'Try another word, or remove a filter.' },
-  nextPageFailed: 'We couldn’t load older transactions.',
   statement: {
     title: 'Export statement',
     messageAll: 'Get all your transactions as a CSV file that opens in any spreadsheet.',

@@ -54,7 +54,7 @@ function describeFieldChanges(tab: Tab, before: EntrySnapshot, after: EntrySnaps
   return describeFields(tab, after)
     .filter(([label, value]) => value !== oldValues.get(label))
     .map(([label, value]) =>
-      i18n.t('tabs.event.change', { label, before: oldValues.get(label), after: value }),
+      i18n.t('tabs.event.change', { label, before: oldValues.get(label) ?? '', after: value }),
     );
 }
 

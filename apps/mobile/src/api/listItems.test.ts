@@ -1,4 +1,4 @@
-import { groupByDay } from './groupByDay';
+import { buildListItems } from './listItems';
 
 const TRANSACTIONS = [
   { id: 'evening', createdAt: new Date(2027, 0, 5, 23, 59).toISOString() },
@@ -7,7 +7,7 @@ const TRANSACTIONS = [
 ];
 
 it('puts a header before each local day', () => {
-  expect(groupByDay(TRANSACTIONS).map(({ key }) => key)).toEqual([
+  expect(buildListItems(TRANSACTIONS, (row) => row.createdAt).map(({ key }) => key)).toEqual([
     '2027-01-05',
     'evening',
     'morning',
@@ -17,7 +17,9 @@ it('puts a header before each local day', () => {
 });
 
 it('marks the last row of each day', () => {
-  const lastRows = groupByDay(TRANSACTIONS).filter(({ isLast }) => isLast);
+  const lastRows = buildListItems(TRANSACTIONS, (row) => row.createdAt).filter(
+    ({ isLast }) => isLast,
+  );
 
   expect(lastRows.map(({ key }) => key)).toEqual(['morning', 'earlier']);
 });

@@ -1,0 +1,183 @@
+import type { Page } from '@playwright/test';
+import { randomUUID } from 'node:crypto';
+
+import {
+  addExpense,
+  callApi,
+  createTab,
+  createUser,
+  expect,
+  failRequests,
+  goOffline,
+  signIn,
+  stallRequests,
+  test,
+} from '../support';
+
+const LONG_NAME = 'Maria Eduarda Gonçalves de Albuquerque Cavalcanti';
+
+function pressButton(page: Page, name: string | RegExp) {
+  return page.getByRole('button', { name, exact: true }).last().click();
+}
+
+async function createSampleTabs() {
+  const sam = await createUser({
+    name: 'Sam Taylor',
+    contacts: ['Alex Silva', LONG_NAME],
+    balances: [{ currency: 'USD', amountMinor: 2_480_55 }],
+  });
+  const guest = await callApi(sam, 'POST /contacts', {
+    idempotencyKey: randomUUID(),
+    name: 'Jordan',
+  });
+  const contactIds = [...sam.contacts, guest].map(({ id }) => id);
+  const rio = await createTab(sam, { name: 'Rio trip', contactIds });
+  await addExpense(sam, rio, { amountMinor: 640_00, description: 'Apartment in Ipanema' });
+  await addExpense(sam, rio, { payerIndex: 2, amountMinor: 38_40, description: 'Taxi' });
+  const dinner = await addExpense(sam, rio, {
+    payerIndex: 1,
+    amountMinor: 486_00,
+    currency: 'BRL',
+  });
+  const flat = await createTab(sam, { name: 'Lisbon flat', currency: 'EUR' });
+  for (const payerIndex of [1, 2]) {
+    await addExpense(sam, flat, { payerIndex, currency: 'EUR', description: 'Groceries' });
+  }
+  return { sam, rio, flat, dinner };
+}
+
+test('list', async ({ page, capture }) => {
+  const { sam } = await createSampleTabs();
+  await createTab(sam, { name: 'Friday poker with the neighbours from upstairs', contactIds: [] });
+  await signIn(page, sam, '/tabs');
+  await expect(page.getByText('Lisbon flat')).toBeVisible();
+  await capture('list');
+
+  await goOffline(page);
+  await capture('list-offline');
+});
+
+test('list without tabs', async ({ page, capture }) => {
+  await signIn(page, await createUser({ kycStatus: 'none' }), '/tabs');
+  await expect(page.getByRole('button', { name: /Verify/ })).toBeVisible();
+  await capture('list-locked');
+});
+
+test('list that does not load', async ({ page, capture }) => {
+  await stallRequests(page, '/tabs');
+  await signIn(page, await createUser(), '/tabs');
+  await expect(page.getByRole('progressbar')).toBeVisible();
+  await capture('list-loading');
+
+  await failRequests(page, '/tabs');
+  await page.reload();
+  await expect(page.getByRole('button', { name: 'Retry' })).toBeVisible();
+  await capture('list-error');
+});
+
+test('new tab', async ({ page, capture }) => {
+  await signIn(page, await createUser({ contacts: ['Alex Silva', LONG_NAME] }), '/tabs');
+  await expect(page.getByRole('button', { name: 'Start a tab' })).toBeVisible();
+  await capture('list-empty');
+
+  await pressButton(page, 'Start a tab');
+  await page.getByRole('textbox', { name: 'Name' }).fill('Rio trip');
+  await capture('new');
+
+  await pressButton(page, 'Continue');
+  await page.getByText('Alex Silva').click();
+  await capture('new-people');
+
+  await pressButton(page, /^Create tab/);
+  await expect(page.getByText('No expenses yet')).toBeVisible();
+  await capture('detail-empty');
+
+  await pressButton(page, 'Settle up');
+  await expect(page.getByText('Everyone is settled up')).toBeVisible();
+  await capture('settle-empty');
+});
+
+test('detail', async ({ page, capture }) => {
+  const { sam, rio, dinner } = await createSampleTabs();
+  await callApi(sam.contacts[0], `PUT /tabs/${rio.id}/expenses/${dinner.id}`, {
+    ...dinner,
+    idempotencyKey: randomUUID(),
+    amountMinor: 540_00,
+    shares: null,
+  });
+  await callApi(sam.contacts[1], `POST /tabs/${rio.id}/expenses/${dinner.id}/dispute`, {
+    idempotencyKey: randomUUID(),
+    reason: 'I stayed home that night',
+  });
+  await signIn(page, sam, `/tabs/${rio.id}`);
+  await expect(page.getByText('Apartment in Ipanema')).toBeAttached();
+  await capture('detail');
+
+  await page.getByText('Apartment in Ipanema').scrollIntoViewIfNeeded();
+  await capture('detail-expenses');
+
+  await page.getByRole('radio', { name: 'History' }).click();
+  await page.getByText('You added “Taxi”').scrollIntoViewIfNeeded();
+  await capture('detail-history');
+
+  await pressButton(page, 'People and settings');
+  await expect(page.getByText('Tab name')).toBeVisible();
+  await capture('members');
+
+  await page.goto(`/tabs/${rio.id}/entries/${dinner.id}`);
+  await expect(page.getByText('Rate when added')).toBeVisible();
+  await capture('expense');
+
+  await page.getByText('You added “Dinner”').scrollIntoViewIfNeeded();
+  await capture('expense-history');
+
+  await pressButton(page, 'Dispute my share');
+  await capture('expense-dispute');
+});
+
+test('expense form', async ({ page, capture }) => {
+  const { sam } = await createSampleTabs();
+  await signIn(page, sam, '/add-expense');
+  await expect(page.getByText('Rio trip')).toBeVisible();
+  await capture('choose-tab');
+
+  await pressButton(page, /Rio trip/);
+  const amountField = page.getByRole('textbox', { name: 'Amount', exact: true });
+  await amountField.fill('123456789');
+  await expect(page.getByText(/The most you can move/)).toBeVisible();
+  await capture('form-refused');
+
+  await amountField.fill('100');
+  await page.getByRole('textbox', { name: 'Description' }).fill('Dinner');
+  await page.getByRole('checkbox', { name: /Jordan/ }).click();
+  await expect(page.getByText('$33.34')).toBeVisible();
+  await capture('form-equal');
+
+  await page.getByRole('radio', { name: 'Shares' }).click();
+  await pressButton(page, 'More shares for Alex Silva');
+  await expect(page.getByText('$50.00')).toBeVisible();
+  await capture('form-shares');
+
+  await page.getByRole('radio', { name: 'Amounts' }).click();
+  await page.getByRole('textbox', { name: 'Amount for Alex Silva' }).fill('62.50');
+  await expect(page.getByText('$37.50 left to assign')).toBeVisible();
+  await capture('form-exact');
+});
+
+test('settle up', async ({ page, capture }) => {
+  const { sam, rio, flat } = await createSampleTabs();
+  await signIn(page, sam, `/tabs/${flat.id}/settle`);
+  await expect(page.getByText('You pay Alex Silva')).toBeVisible();
+  await capture('settle-pay');
+
+  await pressButton(page, /^Pay €/);
+  await expect(page.getByText('To 2 people')).toBeVisible();
+  await capture('settle-review');
+
+  await page.goto(`/tabs/${rio.id}/settle`);
+  await expect(page.getByText('Jordan pays you')).toBeVisible();
+  await capture('settle-request');
+
+  await pressButton(page, /Jordan pays you/);
+  await capture('settle-cash');
+});
