@@ -1,3 +1,5 @@
+import type { Page } from '@playwright/test';
+
 import {
   callApi,
   confirmReview,
@@ -7,6 +9,7 @@ import {
   denyPermissions,
   expect,
   getBalanceMinor,
+  linkCard,
   pastePixCode,
   payPixCode,
   PIX_PAYLOADS,
@@ -43,12 +46,22 @@ test('Acceptance check 8: Brazilian QR payment', async ({ page }) => {
   expect(await getBalanceMinor(sam, 'USD')).toBe(DEBITED_BALANCE_MINOR);
 });
 
-test('the checklist leads through set-up to the pay options', async ({ page }) => {
-  const sam = await createUser({ balances: [{ currency: 'USD', amountMinor: 50_00 }] });
+async function addFunds(page: Page): Promise<void> {
+  await page.getByRole('button', { name: 'Add funds' }).click();
+  await page.getByRole('textbox', { name: 'Amount' }).fill('20');
+  await page.getByRole('button', { name: 'Review' }).click();
+  await confirmReview(page);
+}
+
+test('the checklist leads through set-up and funds to the pay options', async ({ page }) => {
+  const sam = await createUser();
+  await linkCard(sam);
   await signIn(page, sam, '/pix');
 
   await page.getByRole('button', { name: 'Set up payments' }).click();
   await page.getByRole('button', { name: 'Accept and continue' }).click();
+  await addFunds(page);
+  await page.getByRole('button', { name: 'Done' }).click();
   await page.getByRole('button', { name: /Enter key/ }).click();
 
   await expect(page.getByRole('textbox', { name: 'Pix key' })).toBeVisible();
@@ -122,6 +135,18 @@ test('paying the same code again asks first', async ({ page }) => {
   await confirmReview(page);
 
   await expect(page.getByTestId('result-success')).toBeVisible();
+});
+
+test('Add funds returns to the same payment', async ({ page }) => {
+  const sam = await createPixUser([]);
+  await linkCard(sam);
+  await pastePixCode(page, sam, PIX_PAYLOADS.static);
+
+  await addFunds(page);
+  await page.getByRole('button', { name: 'Back to your payment' }).click();
+  await confirmReview(page);
+
+  await expect(page.getByTestId('result-success')).toContainText('Barraca do Coco');
 });
 
 test('Exchange to USD returns to the same payment', async ({ page }) => {

@@ -37,18 +37,17 @@ test('checklist', async ({ page, capture }) => {
 
 test('pay options', async ({ page, capture }) => {
   const sam = await createPixUser([{ currency: 'USD', amountMinor: 1_234_567_89 }]);
-  await stallRequests(page, '/pix');
-  await signIn(page, sam, '/pix');
-  await capture('options-loading');
-
-  await page.unrouteAll();
   await failRequests(page, '/pix');
-  await page.reload();
+  await signIn(page, sam, '/pix');
   await expect(page.getByRole('button', { name: 'Retry' })).toBeVisible();
   await capture('options-error');
 
+  await stallRequests(page, '/pix');
+  await page.reload();
+  await capture('options-loading');
+
   await page.unrouteAll();
-  await page.getByRole('button', { name: 'Retry' }).click();
+  await page.reload();
   await expect(page.getByRole('button', { name: 'Scan QR' })).toBeVisible();
   await capture('options-empty');
 

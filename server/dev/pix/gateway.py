@@ -30,7 +30,7 @@ PAID_LOCATION = "pix.example/qr/paid"
 NOT_FOUND_LOCATION = "pix.example/qr/notfound"
 EDITABLE_LOCATION = "pix.example/qr/editable"
 
-CHARGE_KEY = "cobranca@pix.example"
+CHARGE_KEY = "mercado@pix.example"
 CHARGE_BRL_MINOR = 42_90
 CHARGE_LIFETIME = timedelta(days=1)
 REFUND_PERCENTAGES = {REFUND_KEY: 100, PARTIAL_REFUND_KEY: 50}

@@ -1,5 +1,6 @@
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 import { Camera } from 'expo-camera';
+import { Platform } from 'react-native';
 
 export type CameraPermission = 'granted' | 'denied' | 'undetermined';
 
@@ -15,17 +16,22 @@ const QUERY_KEY = ['cameraPermission'];
 export function useCameraPermission(): CameraPermissionState {
   const queryClient = useQueryClient();
   // As a query, it is read again on return from the system settings.
-  const { data: permission } = useQuery({
+  const { data: response } = useQuery({
     queryKey: QUERY_KEY,
-    queryFn: async (): Promise<CameraPermission> =>
-      (await Camera.getCameraPermissionsAsync()).status,
+    queryFn: () => Camera.getCameraPermissionsAsync(),
     networkMode: 'always',
   });
-  const { mutate } = useMutation({
+  const { mutate, isSuccess: hasAnswered } = useMutation({
     mutationFn: () => Camera.requestCameraPermissionsAsync(),
-    onSuccess: ({ status }) => queryClient.setQueryData(QUERY_KEY, status),
+    onSuccess: (answer) => queryClient.setQueryData(QUERY_KEY, answer),
     meta: { invalidate: false },
   });
+  // Android reports an expired "Only this time" grant as denied, although it would prompt again.
+  const canPromptAgain =
+    Platform.OS === 'android' && response?.status === 'denied' && response.canAskAgain;
 
-  return { permission, requestPermission: mutate };
+  return {
+    permission: canPromptAgain && !hasAnswered ? 'undetermined' : response?.status,
+    requestPermission: mutate,
+  };
 }

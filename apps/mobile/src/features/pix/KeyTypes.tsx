@@ -1,6 +1,6 @@
 import type { PixKey } from '@/api';
 import { useTranslation } from '@/i18n';
-import { Group, Icon, IconTile, ListRow, Section, useAnnouncement, type IconName } from '@/ui';
+import { Group, IconTile, ListRow, Section, useAnnouncement, type IconName } from '@/ui';
 
 type KeyType = PixKey['keyType'];
 
@@ -59,10 +59,10 @@ function RecognisedType({ keyType, formattedKey }: PixKey) {
     <Group>
       <ListRow
         accessibilityLabel={description}
+        label={t('pix.key.type')}
         title={typeName}
         subtitle={formattedKey}
         leading={<IconTile icon={KEY_ICONS[keyType]} tone="teal" />}
-        trailing={<Icon name="checkmark-circle" size={24} color="positive" />}
       />
     </Group>
   );

@@ -56,7 +56,7 @@ export function ProofCard({ receipt }: { receipt: PixReceipt }) {
             <Text variant="footnote" color="textSecondary" accessibilityLanguage="pt-BR">
               {t('pix.proof.endToEndId')}
             </Text>
-            <Text variant="footnote" weight="medium" selectable>
+            <Text variant="caption" weight="medium" selectable>
               {receipt.endToEndId}
             </Text>
           </View>

@@ -1,5 +1,6 @@
 import { Camera } from 'expo-camera';
 import * as Haptics from 'expo-haptics';
+import { Platform } from 'react-native';
 
 import {
   act,
@@ -23,8 +24,12 @@ jest.mock('expo-haptics');
 
 const NOT_RECOGNISED = refuse('pix_code_invalid', 'Code not recognised');
 
-function renderScanner({ parse = buildPixParse(), camera = 'granted', pixReady = true } = {}) {
-  Camera.getCameraPermissionsAsync.mockResolvedValue({ status: camera });
+function renderScanner({
+  parse = buildPixParse(),
+  camera = { status: 'granted' },
+  pixReady = true,
+} = {}) {
+  Camera.getCameraPermissionsAsync.mockResolvedValue(camera);
   return renderScreen(<ScanScreen />, {
     user: { pixReady },
     handlers: { 'POST /pix/parse': parse },
@@ -90,13 +95,24 @@ it('turns the torch on', async () => {
 it('starts the camera once the user allows it', async () => {
   Camera.requestCameraPermissionsAsync.mockResolvedValue({ status: 'granted' });
 
-  await renderScanner({ camera: 'undetermined' });
+  await renderScanner({ camera: { status: 'undetermined' } });
 
   expect(await screen.findByTestId('pix-camera')).toBeOnTheScreen();
 });
 
+it('prompts once more after a denial that is not final, on Android only', async () => {
+  const denial = { status: 'denied', canAskAgain: true };
+  Camera.requestCameraPermissionsAsync.mockResolvedValue(denial);
+
+  await renderScanner({ camera: denial });
+  await screen.findByText('Camera access is off');
+
+  const expectedCount = Platform.OS === 'android' ? 1 : 0;
+  expect(Camera.requestCameraPermissionsAsync).toHaveBeenCalledTimes(expectedCount);
+});
+
 it('links to Settings when the camera is denied', async () => {
-  const { services } = await renderScanner({ camera: 'denied' });
+  const { services } = await renderScanner({ camera: { status: 'denied', canAskAgain: false } });
 
   await pressButton('Open Settings');
 

@@ -61,9 +61,11 @@ export function Scanner({ hasPermission, onCameraError }: ScannerProps) {
           accessibilityLabel={t('common.close')}
           onPress={goBack}
         />
-        <Text variant="headline" color="onTabBar" accessibilityRole="header">
-          {t('pix.scan.title')}
-        </Text>
+        <View style={styles.pill}>
+          <Text variant="headline" color="onTabBar" accessibilityRole="header">
+            {t('pix.scan.title')}
+          </Text>
+        </View>
         <IconButton
           icon={isTorchOn ? 'flashlight' : 'flashlight-outline'}
           variant={isTorchOn ? 'primary' : 'overlay'}
@@ -106,7 +108,7 @@ function Hint({ isReading }: { isReading: boolean }) {
   useAnnouncement(message);
 
   return (
-    <View style={styles.hint}>
+    <View style={styles.pill}>
       {isReading && <ActivityIndicator color={colors.onTabBar} />}
       <Text variant="subhead" weight="medium" color="onTabBar" style={styles.hintText}>
         {message}
@@ -146,7 +148,7 @@ const useStyles = createStyles(({ colors }) => ({
     gap: spacing.md,
     paddingHorizontal: SCREEN_MARGIN,
   },
-  hint: {
+  pill: {
     alignSelf: 'center',
     flexDirection: 'row',
     alignItems: 'center',

@@ -9,6 +9,8 @@ import { ADD_FUNDS_HREF, EXCHANGE_TO_USD_HREF } from './links';
 import type { SetupStep } from './setupSteps';
 import { TermsSheet } from './TermsSheet';
 
+const RETURN_PARAMETER = 'returnTo=/pix';
+
 /** The buttons that complete the checklist's current step. */
 export function SetupActions({ step }: { step: SetupStep }) {
   const { t } = useTranslation();
@@ -30,13 +32,13 @@ export function SetupActions({ step }: { step: SetupStep }) {
           <Button
             label={t('review.addFunds')}
             disabled={lock !== null}
-            onPress={() => router.push(ADD_FUNDS_HREF)}
+            onPress={() => router.push(`${ADD_FUNDS_HREF}&${RETURN_PARAMETER}`)}
           />
           <Button
             label={t('pix.exchangeToUsd')}
             variant="secondary"
             disabled={lock !== null}
-            onPress={() => router.push(EXCHANGE_TO_USD_HREF)}
+            onPress={() => router.push(`${EXCHANGE_TO_USD_HREF}&${RETURN_PARAMETER}`)}
           />
         </>
       )}

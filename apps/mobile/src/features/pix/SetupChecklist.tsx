@@ -9,6 +9,7 @@ import {
   Group,
   Icon,
   IconTile,
+  Introduction,
   radius,
   Section,
   spacing,
@@ -48,10 +49,7 @@ export function SetupChecklist({ setup }: { setup: PixSetup }) {
           <Icon name="arrow-forward" size={20} color="textSecondary" />
           <CurrencyFlag currency="BRL" size={36} />
         </View>
-        <Text variant="title1" accessibilityRole="header">
-          {t('pix.setup.heading')}
-        </Text>
-        <Text color="textSecondary">{t('pix.setup.message')}</Text>
+        <Introduction title={t('pix.setup.heading')} message={t('pix.setup.message')} />
       </View>
       <Section title={t('pix.setup.progress', { count: completeCount })}>
         <Group>

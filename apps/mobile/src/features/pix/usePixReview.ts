@@ -45,7 +45,7 @@ export function usePixReview(): (payment: PixPayment) => void {
         };
       },
       getRows: ({ parse }) => [
-        { label: t(`pix.key.types.${parse.keyType}`), value: parse.maskedKey },
+        { label: t('pix.key.label'), value: parse.maskedKey },
         ...buildNoteRows(note),
       ],
       getFootnote: () => t('pix.review.footnote'),

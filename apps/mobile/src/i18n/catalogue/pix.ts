@@ -86,6 +86,7 @@ export const pix = {
     label: 'Pix key',
     placeholder: 'Type or paste the key',
     hint: 'Ask for their “chave Pix”. We’ll work out which type it is.',
+    type: 'Key type',
     recognised: 'Recognised: {{type}}',
     question: 'Is this a CPF or a mobile number?',
     types: {
