@@ -41,7 +41,9 @@ export function ScreenHeader({
   return (
     <View style={styles.header}>
       <View style={styles.side}>
-        {leading !== 'none' && (
+        {leading === 'none' ? (
+          <View style={styles.spacer} />
+        ) : (
           <IconButton
             icon={leading === 'back' ? backIcon : 'close'}
             accessibilityLabel={t(`common.${leading}`)}
@@ -60,7 +62,7 @@ export function ScreenHeader({
           {title}
         </Text>
       )}
-      <View style={[styles.side, styles.trailing]}>{action}</View>
+      <View style={[styles.side, styles.trailing]}>{action || <View style={styles.spacer} />}</View>
     </View>
   );
 }
@@ -77,5 +79,7 @@ const styles = StyleSheet.create({
   tabTitle: { flex: 1 },
   title: { flexShrink: 1 },
   side: { flexGrow: 1, flexBasis: 'auto', minWidth: MIN_TOUCH_SIZE, flexDirection: 'row' },
+  // Both sides grow from their content's width, so an empty one needs it to centre the title.
+  spacer: { width: MIN_TOUCH_SIZE },
   trailing: { justifyContent: 'flex-end' },
 });

@@ -33,9 +33,9 @@ export const recurring = {
     firstTransfer: 'First transfer',
     ends: 'Ends',
     openEnded: 'When you stop it',
-    footnote:
-      'We send it from your {{currency}} balance at {{time}} your time. Pause or delete it whenever you like.',
-    startsToday: 'Today’s transfer goes out at {{time}}, or right away if that has passed.',
+    timing: 'Each transfer leaves your {{currency}} balance at {{time}} your time.',
+    timingWhenDue:
+      'The first transfer leaves your {{currency}} balance right away, and later ones at {{time}} your time.',
   },
   detail: {
     title: 'Recurring transfer',
@@ -60,7 +60,7 @@ export const recurring = {
   },
   failure: {
     heading: 'Needs attention',
-    rowTitle: 'Transfer to {{name}} failed',
+    rowTitle: 'Failed transfer to {{name}}',
     title: 'The {{date}} transfer failed',
     retry: 'Send it now',
     dismiss: 'Skip it',
