@@ -32,9 +32,9 @@ test('Acceptance check 7: Recurring run', async ({ page }) => {
 
   await runJob('recurring', sam, 0);
 
-  await expect(page.getByRole('button', { name: /Alex.*Monthly/ })).toContainText(
-    new RegExp(`Next: ${format(nextMonth, 'MMM d')}.*Sent`),
-  );
+  const row = page.getByRole('button', { name: /Alex.*Monthly/ });
+  await expect(row).toContainText('Sent');
+  await expect(row).toContainText(`Next: ${format(nextMonth, 'MMM d')}`);
   const [schedule] = (await callApi(sam, 'GET /recurring')).results;
   expect(schedule.nextRun).toBe(format(nextMonth, 'yyyy-MM-dd'));
   const [sent] = (await callApi(sam, 'GET /transactions')).results;
@@ -101,7 +101,7 @@ test('a failed run is found on Home and sent once the balance covers it', async 
   });
   await signIn(page, sam);
 
-  await page.getByRole('button', { name: /Transfer to Alex failed/ }).click();
+  await page.getByRole('button', { name: /Failed transfer to Alex/ }).click();
   await page.getByRole('button', { name: 'Send it now' }).click();
   await confirmReview(page);
   await page.getByRole('button', { name: 'Done' }).click();

@@ -10,8 +10,8 @@ from dito.core.serializers import ApiSerializer, parse_body
 from dito.payments.tasks import resolve_pending_payment
 from dito.pix.models import PixPayment
 from dito.pix.refunds import poll_refunds
+from dito.recurring.models import Schedule
 from dito.recurring.runs import run_schedules
-from dito.recurring.selectors import list_due_schedules
 from dito.savings.accrual import accrue_interest
 
 
@@ -26,8 +26,7 @@ class JobSerializer(UserJobSerializer):
 class RecurringJobView(DevView):
     def post(self, request: Request) -> Response:
         job = parse_body(request, JobSerializer)
-        schedules = list_due_schedules(now=job["now"]).filter(user_id=job["user_id"])
-        schedule_ids = schedules.order_by("created_at").values_list("id", flat=True)
+        schedule_ids = Schedule.objects.filter(user_id=job["user_id"]).values_list("id", flat=True)
         run_schedules(schedule_ids=schedule_ids, now=job["now"])
         return Response({})
 

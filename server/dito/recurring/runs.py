@@ -17,13 +17,16 @@ from dito.payments.pricing import Price
 from dito.payments.transfers import Reference, transfer_money
 from dito.recurring.dates import RUN_TIME, get_latest_due_day
 from dito.recurring.models import Run, RunStatus, Schedule, ScheduleStatus
+from dito.recurring.selectors import filter_due_schedules
 
 logger = logging.getLogger(__name__)
 
 
 def run_schedules(*, schedule_ids: Iterable[UUID], now: datetime) -> None:
     """Run each schedule that is due at `now`. One that raises stays due for the next job."""
-    for schedule_id in schedule_ids:
+    # A backlog is queued again every minute, so a batch that is already done must cost little.
+    due_schedules = filter_due_schedules(Schedule.objects.filter(id__in=schedule_ids), now=now)
+    for schedule_id in due_schedules.order_by("created_at").values_list("id", flat=True):
         try:
             _run_schedule(schedule_id, now)
         except Exception:

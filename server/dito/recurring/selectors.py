@@ -29,9 +29,9 @@ def list_runs(*, user: User, schedule_id: UUID) -> QuerySet[Run]:
     return get_schedule(user=user, schedule_id=schedule_id).runs.all()
 
 
-def list_due_schedules(*, now: datetime) -> QuerySet[Schedule]:
+def filter_due_schedules(schedules: QuerySet[Schedule], *, now: datetime) -> QuerySet[Schedule]:
     # No time zone is more than a day ahead of UTC.
-    candidates = Schedule.objects.filter(
+    candidates = schedules.filter(
         status=ScheduleStatus.ACTIVE, next_run__lte=now.date() + timedelta(days=1)
     )
     # Zones are resolved here: one name that PostgreSQL lacks would fail the query for everyone.

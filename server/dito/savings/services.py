@@ -91,7 +91,7 @@ def post_savings_move(
         idempotency_key=idempotency_key,
         type=TransactionType.SAVINGS_IN if is_deposit else TransactionType.SAVINGS_OUT,
         status=TransactionStatus.COMPLETED,
-        title="To savings" if is_deposit else "From savings",
+        title="Moved to savings" if is_deposit else "Moved from savings",
         amount_minor=abs(savings_change_minor),
         currency=SAVINGS_CURRENCY,
     )

@@ -189,6 +189,16 @@ def test_redelivered_task_pays_once(post_schedule, run_job, user):
     assert get_balances(user) == {"USD": 90_00}
 
 
+def test_batch_that_is_already_done_costs_one_query(
+    post_schedule, run_job, django_assert_num_queries
+):
+    schedule_ids = [post_schedule().json()["id"] for _ in range(5)]
+    run_job("2030-01-31T09:00")
+
+    with django_assert_num_queries(1):
+        run_schedule_batch(schedule_ids)
+
+
 @pytest.mark.django_db(transaction=True)
 def test_two_workers_pay_each_schedule_once(post_schedule, time_machine, user, caplog):
     schedule_ids = [post_schedule().json()["id"] for _ in range(8)]

@@ -2,7 +2,6 @@ import { router } from 'expo-router';
 
 import { QueryState, type Schedule } from '@/api';
 import { useTranslation } from '@/i18n';
-import { PushPrompt } from '@/live';
 import { ReviewButton } from '@/review';
 import { useMoneyLock } from '@/session';
 import { EmptyView, Group, Screen, Section } from '@/ui';
@@ -68,7 +67,6 @@ function ScheduleSections({ schedules }: { schedules: Schedule[] }) {
           </Group>
         </Section>
       ))}
-      <PushPrompt />
     </>
   );
 }

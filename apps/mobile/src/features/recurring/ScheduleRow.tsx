@@ -4,6 +4,7 @@ import type { Schedule } from '@/api';
 import { formatRelativeDay, formatShortDate, useTranslation } from '@/i18n';
 import { Amount, Avatar, ListRow, Text } from '@/ui';
 
+const NO_BREAK_SPACE = '\u00a0';
 const RUN_COLORS = { completed: 'textMuted', failed: 'negative', missed: 'warning' } as const;
 
 export function ScheduleRow({ schedule }: { schedule: Schedule }) {
@@ -12,7 +13,7 @@ export function ScheduleRow({ schedule }: { schedule: Schedule }) {
   const frequency = t(`recurring.frequencies.${schedule.frequency}`);
   const detail =
     status === 'active' && nextRun
-      ? t('recurring.nextRun', { day: formatRelativeDay(nextRun) })
+      ? t('recurring.nextRun', { day: formatRelativeDay(nextRun) }).replace(/ /g, NO_BREAK_SPACE)
       : schedule.note;
 
   return (

@@ -1,4 +1,5 @@
 import { format } from 'date-fns/format';
+import { isPast } from 'date-fns/isPast';
 import { setHours } from 'date-fns/setHours';
 import { startOfToday } from 'date-fns/startOfToday';
 
@@ -24,6 +25,13 @@ export function describeCadence({ frequency, startDate }: Recurrence): string {
   }
   const key = date.getDate() > SHORTEST_MONTH_DAY_COUNT ? 'monthEnd' : 'monthly';
   return i18n.t(`recurring.cadence.${key}`, { day: format(date, 'do') });
+}
+
+/** Says when money leaves. A start of today, after the run hour, is due at once. */
+export function describeTiming({ currency, startDate }: Pick<Schedule, 'currency' | 'startDate'>) {
+  const isDue = isPast(setHours(parseDate(startDate), RUN_HOUR));
+  const key = isDue ? 'timingWhenDue' : 'timing';
+  return i18n.t(`recurring.review.${key}`, { currency, time: formatRunTime() });
 }
 
 export function buildRecurrenceRows(recurrence: Recurrence): ReviewRow[] {

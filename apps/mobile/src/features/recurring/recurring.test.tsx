@@ -15,7 +15,7 @@ import {
 
 import { formatIsoDate } from '@/i18n';
 
-import { describeCadence } from './describeSchedule';
+import { describeCadence, describeTiming } from './describeSchedule';
 import { NewScheduleScreen } from './NewScheduleScreen';
 import { RecurringScreen } from './RecurringScreen';
 import { ScheduleScreen } from './ScheduleScreen';
@@ -87,6 +87,13 @@ it.each([
   ['monthly', '2027-01-31', 'Every month on the 31st, or its last day'],
 ] as const)('describes %s from %s as "%s"', (frequency, startDate, expected) => {
   expect(describeCadence({ frequency, startDate })).toBe(expected);
+});
+
+it.each([
+  ['2020-01-31', /^The first transfer leaves your USD balance right away/],
+  ['2999-01-31', /^Each transfer leaves your USD balance at/],
+])('states when a schedule from %s first pays', (startDate, expected) => {
+  expect(describeTiming({ currency: 'USD', startDate })).toMatch(expected);
 });
 
 describe('the list', () => {

@@ -1,12 +1,11 @@
-import { isToday } from 'date-fns/isToday';
 import type { Href } from 'expo-router';
 
 import { createSchedule, previewSchedule, type Schedule } from '@/api';
 import { buildNoteRows } from '@/features/send';
-import { parseDate, useTranslation } from '@/i18n';
+import { useTranslation } from '@/i18n';
 import { useReview } from '@/review';
 
-import { buildRecurrenceRows, formatRunTime } from './describeSchedule';
+import { buildRecurrenceRows, describeTiming } from './describeSchedule';
 
 export interface NewSchedule extends Pick<
   Schedule,
@@ -21,13 +20,7 @@ export function useScheduleReview(doneHref?: Href): (schedule: NewSchedule) => v
   const { t } = useTranslation();
   const openReview = useReview();
 
-  return ({ note, proposalId, ...terms }) => {
-    const time = formatRunTime();
-    const footnote = t('recurring.review.footnote', { currency: terms.currency, time });
-    const todayNotice = isToday(parseDate(terms.startDate))
-      ? t('recurring.review.startsToday', { time })
-      : undefined;
-
+  return ({ note, proposalId, ...terms }) =>
     openReview({
       title: t('recurring.review.title'),
       successTitle: t('recurring.review.successTitle'),
@@ -36,12 +29,11 @@ export function useScheduleReview(doneHref?: Href): (schedule: NewSchedule) => v
         const { data } = await createSchedule({
           body: { ...terms, note, proposalId, idempotencyKey },
         });
-        return { message: todayNotice, rows: buildRecurrenceRows(data) };
+        return { message: describeTiming(data), rows: buildRecurrenceRows(data) };
       },
       getRows: () => [...buildRecurrenceRows(terms), ...buildNoteRows(note)],
       omittedRows: ['total'],
-      getFootnote: () => (todayNotice ? `${todayNotice} ${footnote}` : footnote),
+      getFootnote: () => describeTiming(terms),
       doneHref,
     });
-  };
 }
