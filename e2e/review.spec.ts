@@ -4,6 +4,7 @@ import {
   createUser,
   expect,
   getBalanceMinor,
+  linkCard,
   matchApiPath,
   openSendReview,
   stallRequests,
@@ -92,4 +93,21 @@ test('a restart before a payment reached the server cancels it for good', async 
 
   expect(lateResponse.status()).toBe(409);
   expect(await getBalanceMinor(sam, 'USD')).toBe(200_00);
+});
+
+test('a payment that lacked funds resumes after Add funds', async ({ page }) => {
+  const sam = await createSender();
+  await linkCard(sam);
+  await openSendReview(page, sam, { amountMinor: 250_00 });
+  await page.getByTestId('review-sheet').getByRole('button', { name: 'Add funds' }).click();
+  await page.getByRole('textbox', { name: /Amount/ }).fill('60');
+  await page.getByRole('button', { name: 'Review' }).click();
+  await confirmReview(page);
+  await expect(page.getByTestId('result-success')).toBeVisible();
+
+  await page.getByRole('button', { name: 'Back to your payment' }).click();
+  await confirmReview(page);
+
+  await expect(page.getByTestId('result-success')).toContainText('To Alex');
+  expect(await getBalanceMinor(sam.contacts[0], 'USD')).toBe(250_00);
 });
