@@ -1,6 +1,7 @@
 export { activity } from './activity';
 export { amount } from './amount';
 export { api } from './api';
+export { assistant } from './assistant';
 export { common } from './common';
 export { contacts } from './contacts';
 export { currencies } from './currencies';

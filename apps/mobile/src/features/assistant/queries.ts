@@ -1,0 +1,94 @@
+import {
+  useInfiniteQuery,
+  useMutation,
+  useQuery,
+  useQueryClient,
+  type InfiniteData,
+} from '@tanstack/react-query';
+
+import {
+  cancelProposalMutation,
+  clearChatMessagesMutation,
+  createChatMessage,
+  listChatMessagesInfiniteOptions,
+  listChatMessagesInfiniteQueryKey,
+  listChatSuggestionsOptions,
+  transcribeRecording,
+  UPLOAD_OPTIONS,
+  useIdempotentMutation,
+  type ChatMessage,
+  type ChatMessagePage,
+  type Transcript,
+} from '@/api';
+
+type History = InfiniteData<ChatMessagePage>;
+
+function selectMessages(history: History): ChatMessage[] {
+  return history.pages.flatMap((page) => page.results);
+}
+
+/** The conversation, newest message first. */
+export function useMessages() {
+  return useInfiniteQuery({
+    ...listChatMessagesInfiniteOptions(),
+    initialPageParam: {},
+    getNextPageParam: (page) => page.next,
+    select: selectMessages,
+  });
+}
+
+export function useSuggestions() {
+  return useQuery(listChatSuggestionsOptions());
+}
+
+function addExchange(history: History, text: string, reply: ChatMessage): History {
+  const [firstPage, ...olderPages] = history.pages;
+  if (!firstPage || selectMessages(history).some(({ id }) => id === reply.id)) return history;
+  const userMessage: ChatMessage = { ...reply, id: `${reply.id}-prompt`, role: 'user', text };
+  const results = [reply, userMessage, ...firstPage.results];
+  return { ...history, pages: [{ ...firstPage, results }, ...olderPages] };
+}
+
+/** Shows the reply at once; the refetch that follows also updates earlier Proposals. */
+export function useCreateMessage() {
+  const queryClient = useQueryClient();
+
+  return useIdempotentMutation({
+    mutationFn: async (text: string, idempotencyKey) =>
+      (await createChatMessage({ body: { idempotencyKey, text } })).data,
+    onSuccess: (reply, text) =>
+      queryClient.setQueryData<History>(
+        listChatMessagesInfiniteQueryKey(),
+        (history) => history && addExchange(history, text, reply),
+      ),
+  });
+}
+
+export function useClearMessages() {
+  const queryClient = useQueryClient();
+
+  return useMutation({
+    ...clearChatMessagesMutation(),
+    onSuccess: () =>
+      queryClient.setQueryData<History>(listChatMessagesInfiniteQueryKey(), {
+        pages: [{ results: [], next: null }],
+        pageParams: [{}],
+      }),
+  });
+}
+
+/** Stays pending until the conversation shows the new state. */
+export function useCancelProposal() {
+  const queryClient = useQueryClient();
+
+  return useMutation({
+    ...cancelProposalMutation(),
+    meta: { invalidate: false },
+    onSuccess: () =>
+      queryClient.invalidateQueries({ queryKey: listChatMessagesInfiniteQueryKey() }),
+  });
+}
+
+export async function transcribeAudio(audio: Blob): Promise<Transcript> {
+  return (await transcribeRecording({ ...UPLOAD_OPTIONS, body: { audio } })).data;
+}
