@@ -2,6 +2,7 @@ export { expect } from '@playwright/test';
 
 export * from './actions';
 export * from './api';
+export * from './assistant';
 export * from './browser';
 export * from './cards';
 export { test } from './fixtures';

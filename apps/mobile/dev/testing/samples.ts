@@ -129,3 +129,37 @@ export function buildHome(overrides = {}) {
     ...overrides,
   };
 }
+
+export function buildProposal({ details = {}, ...overrides } = {}) {
+  return {
+    id: 'proposal-1',
+    action: 'send',
+    state: 'proposed',
+    amountMinor: 50_00,
+    currency: 'USD',
+    sourceCurrency: 'USD',
+    feeMinor: 0,
+    rate: null,
+    totalMinor: 50_00,
+    recipients: [{ contactId: 'contact-1', name: 'Alex' }],
+    details: { note: '', ...details },
+    expiresInSeconds: 900,
+    ...overrides,
+  };
+}
+
+export function buildChatMessage(overrides = {}) {
+  return {
+    id: 'message-1',
+    role: 'assistant',
+    text: 'Here you go.',
+    kind: 'answer',
+    topic: null,
+    options: [],
+    rows: [],
+    link: null,
+    proposal: null,
+    createdAt: '2027-01-11T09:00:00Z',
+    ...overrides,
+  };
+}

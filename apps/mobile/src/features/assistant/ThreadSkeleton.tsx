@@ -9,11 +9,11 @@ export function ThreadSkeleton() {
   return (
     <View accessible accessibilityLabel={t('common.loading')} style={styles.skeleton}>
       <View style={styles.bubble}>
-        <Skeleton width={180} height={42} borderRadius={radius.card} />
+        <Skeleton width={180} height={42} radius={radius.card} />
       </View>
       <Skeleton width="80%" height={16} />
       <Skeleton width="55%" height={16} />
-      <Skeleton width="100%" height={140} borderRadius={radius.card} />
+      <Skeleton width="100%" height={140} radius={radius.card} />
     </View>
   );
 }
