@@ -1,15 +1,24 @@
 import { expect, type Locator, type Page } from '@playwright/test';
 import { execFileSync } from 'node:child_process';
-import { mkdtempSync } from 'node:fs';
+import { mkdtempSync, readFileSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
+
+const WAVE_HEADER_BYTES = 44;
+const ONE_SECOND_OF_SILENCE = Buffer.alloc(2 * 16_000);
 
 /** Speaks `text` with flite and returns the WAV file's path, for use as `microphoneFile`. */
 export function writeSpeechRecording(text: string): string {
   const audioPath = path.join(mkdtempSync(path.join(tmpdir(), 'dito-microphone-')), 'speech.wav');
+  execFileSync('flite', ['-voice', 'rms', '-t', text, '-o', audioPath]);
+
   // The file plays from when the microphone opens, which is before the recorder starts.
-  const markup = `<speak><break time="1s"/>${text}</speak>`;
-  execFileSync('flite', ['-voice', 'rms', '-ssml', '-t', markup, '-o', audioPath]);
+  const wave = readFileSync(audioPath);
+  const header = wave.subarray(0, WAVE_HEADER_BYTES);
+  const samples = Buffer.concat([ONE_SECOND_OF_SILENCE, wave.subarray(WAVE_HEADER_BYTES)]);
+  header.writeUInt32LE(WAVE_HEADER_BYTES - 8 + samples.length, 4);
+  header.writeUInt32LE(samples.length, WAVE_HEADER_BYTES - 4);
+  writeFileSync(audioPath, Buffer.concat([header, samples]));
   return audioPath;
 }
 
