@@ -1,5 +1,4 @@
 export { openLink } from './openLink';
-export { openLink } from './openLink';
 export { PushPrompt } from './PushPrompt';
 export { useLiveUpdates } from './useLiveUpdates';
 export { usePushNotifications } from './usePushNotifications';

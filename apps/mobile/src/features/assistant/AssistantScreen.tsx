@@ -37,7 +37,11 @@ export function AssistantScreen() {
 
   return (
     // The tab bar hides behind the keyboard, so the keyboard takes over its inset.
-    <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={-bottomInset} style={styles.screen}>
+    <KeyboardAvoidingView
+      behavior="padding"
+      keyboardVerticalOffset={-bottomInset}
+      style={styles.screen}
+    >
       <Screen
         title={t('assistant.title')}
         action={<NewConversationButton visible={hasHistory} disabled={!outbox.canSend} />}
@@ -57,5 +61,10 @@ export function AssistantScreen() {
 const styles = StyleSheet.create({
   screen: { flex: 1 },
   banner: { paddingHorizontal: SCREEN_MARGIN },
-  placeholder: { flex: 1, paddingTop: spacing.sm, paddingHorizontal: SCREEN_MARGIN, overflow: 'hidden' },
+  placeholder: {
+    flex: 1,
+    paddingTop: spacing.sm,
+    paddingHorizontal: SCREEN_MARGIN,
+    overflow: 'hidden',
+  },
 });

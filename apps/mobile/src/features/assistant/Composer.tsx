@@ -3,7 +3,15 @@ import { AccessibilityInfo, View } from 'react-native';
 
 import type { Transcript, TranscriptAlternative } from '@/api';
 import { useTranslation } from '@/i18n';
-import { Chip, createStyles, IconButton, Input, MIN_TOUCH_SIZE, spacing, TAB_BAR_MARGIN } from '@/ui';
+import {
+  Chip,
+  createStyles,
+  IconButton,
+  Input,
+  MIN_TOUCH_SIZE,
+  spacing,
+  TAB_BAR_MARGIN,
+} from '@/ui';
 
 import { MicrophoneButton } from './voice/MicrophoneButton';
 import { useVoiceInput } from './voice/useVoiceInput';
@@ -31,8 +39,12 @@ export function Composer({ canSend, onSend }: ComposerProps) {
   function appendTranscript(transcript: Transcript) {
     const appendText = (text: string) => `${message} ${text}`.trim();
     setDraft(appendText(transcript.text));
-    setAlternatives(transcript.alternatives.map(({ text, amount }) => ({ text: appendText(text), amount })));
-    AccessibilityInfo.announceForAccessibility(t('assistant.voice.heard', { text: transcript.text }));
+    setAlternatives(
+      transcript.alternatives.map(({ text, amount }) => ({ text: appendText(text), amount })),
+    );
+    AccessibilityInfo.announceForAccessibility(
+      t('assistant.voice.heard', { text: transcript.text }),
+    );
   }
 
   function replaceDraft(text: string) {
@@ -53,7 +65,12 @@ export function Composer({ canSend, onSend }: ComposerProps) {
       {isIdle && alternatives.length > 0 && (
         <View style={styles.alternatives}>
           {alternatives.map(({ text, amount }) => (
-            <Chip key={text} icon="swap-horizontal" label={t('assistant.voice.alternative', { amount })} onPress={() => replaceDraft(text)} />
+            <Chip
+              key={text}
+              icon="swap-horizontal"
+              label={t('assistant.voice.alternative', { amount })}
+              onPress={() => replaceDraft(text)}
+            />
           ))}
         </View>
       )}
@@ -77,7 +94,13 @@ export function Composer({ canSend, onSend }: ComposerProps) {
         </View>
         <MicrophoneButton voice={voice} emphasized={!message} />
         {isIdle && message !== '' && (
-          <IconButton icon="arrow-up" variant="primary" accessibilityLabel={t('assistant.composer.send')} disabled={!canSend} onPress={sendDraft} />
+          <IconButton
+            icon="arrow-up"
+            variant="primary"
+            accessibilityLabel={t('assistant.composer.send')}
+            disabled={!canSend}
+            onPress={sendDraft}
+          />
         )}
       </View>
     </View>

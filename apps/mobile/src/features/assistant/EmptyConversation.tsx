@@ -43,7 +43,12 @@ export function EmptyConversation({ outbox }: { outbox: Outbox }) {
 }
 
 const styles = StyleSheet.create({
-  content: { flexGrow: 1, gap: spacing.xl, paddingVertical: spacing.sm, paddingHorizontal: SCREEN_MARGIN },
+  content: {
+    flexGrow: 1,
+    gap: spacing.xl,
+    paddingVertical: spacing.sm,
+    paddingHorizontal: SCREEN_MARGIN,
+  },
   introduction: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: spacing.lg },
   texts: { gap: spacing.xs },
   suggestions: { alignSelf: 'stretch', alignItems: 'center', gap: spacing.sm },

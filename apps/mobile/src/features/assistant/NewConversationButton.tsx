@@ -7,7 +7,13 @@ import { ConfirmSheet, IconButton } from '@/ui';
 import { useClearMessages } from './queries';
 
 /** Stays mounted while hidden, so that its sheet can finish closing. */
-export function NewConversationButton({ visible, disabled }: { visible: boolean; disabled: boolean }) {
+export function NewConversationButton({
+  visible,
+  disabled,
+}: {
+  visible: boolean;
+  disabled: boolean;
+}) {
   const { t } = useTranslation();
   const [isConfirming, setIsConfirming] = useState(false);
   const clearMessages = useClearMessages();

@@ -42,7 +42,9 @@ function AmountRow({ row, topic }: { row: ChatAmountRow; topic: ChatMessage['top
       title={label}
       subtitle={detail}
       leading={topic === 'balance' && <CurrencyFlag currency={currency} />}
-      trailing={<Amount amountMinor={amountMinor} currency={currency} signed={topic === 'transactions'} />}
+      trailing={
+        <Amount amountMinor={amountMinor} currency={currency} signed={topic === 'transactions'} />
+      }
       onPress={link ? () => openLink(link) : undefined}
     />
   );

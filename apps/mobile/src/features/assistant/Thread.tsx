@@ -65,7 +65,12 @@ export function Thread({ history, outbox, onConfirm }: ThreadProps) {
             {options.length > 0 && (
               <View style={styles.options}>
                 {options.map(({ label, text }) => (
-                  <Chip key={text} label={label} disabled={!outbox.canSend} onPress={() => outbox.sendMessage(text)} />
+                  <Chip
+                    key={text}
+                    label={label}
+                    disabled={!outbox.canSend}
+                    onPress={() => outbox.sendMessage(text)}
+                  />
                 ))}
               </View>
             )}

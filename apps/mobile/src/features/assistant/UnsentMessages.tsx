@@ -35,8 +35,16 @@ function FailedMessageRow({ message, outbox }: { message: FailedMessage; outbox:
         {failure}
       </Text>
       <View style={styles.actions}>
-        <TextButton label={t('common.delete')} color="textSecondary" onPress={() => outbox.discardMessage(message.text)} />
-        <TextButton label={t('common.retry')} disabled={!outbox.canSend} onPress={() => outbox.sendMessage(message.text)} />
+        <TextButton
+          label={t('common.delete')}
+          color="textSecondary"
+          onPress={() => outbox.discardMessage(message.text)}
+        />
+        <TextButton
+          label={t('common.retry')}
+          disabled={!outbox.canSend}
+          onPress={() => outbox.sendMessage(message.text)}
+        />
       </View>
     </View>
   );

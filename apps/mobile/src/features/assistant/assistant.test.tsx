@@ -116,7 +116,9 @@ describe('sending', () => {
 
 describe('replies', () => {
   it('sends the text of a tapped option', async () => {
-    const { backend } = await renderAssistant({ messages: [buildChatMessage({ options: OPTIONS })] });
+    const { backend } = await renderAssistant({
+      messages: [buildChatMessage({ options: OPTIONS })],
+    });
 
     await pressButton('Alex Silva');
 
@@ -132,7 +134,13 @@ describe('replies', () => {
   });
 
   it('opens the link of an amount row', async () => {
-    const row = { label: 'Euro', detail: '', amountMinor: 20_00, currency: 'EUR', link: '/currency/EUR' };
+    const row = {
+      label: 'Euro',
+      detail: '',
+      amountMinor: 20_00,
+      currency: 'EUR',
+      link: '/currency/EUR',
+    };
     await renderAssistant({ messages: [buildChatMessage({ topic: 'balance', rows: [row] })] });
 
     await pressButton(/Euro/);
@@ -178,9 +186,13 @@ describe('the history', () => {
 
     fireEvent(thread, 'layout', { nativeEvent: { layout } });
     fireEvent(thread, 'contentSizeChange', 400, 80_000);
-    screen.getAllByTestId('chat-message').forEach((row, index) =>
-      fireEvent(row, 'layout', { nativeEvent: { layout: { ...layout, y: index * 80, height: 80 } } }),
-    );
+    screen
+      .getAllByTestId('chat-message')
+      .forEach((row, index) =>
+        fireEvent(row, 'layout', {
+          nativeEvent: { layout: { ...layout, y: index * 80, height: 80 } },
+        }),
+      );
     await advanceTime(2000);
 
     expect(screen.getAllByTestId('chat-message').length).toBeLessThan(60);

@@ -3,7 +3,7 @@ import { Keyboard, StyleSheet, View } from 'react-native';
 import { getErrorMessage } from '@/api';
 import { useTranslation } from '@/i18n';
 import { useMoneyLock } from '@/session';
-import { Banner, Button, spacing, useIsLargeText } from '@/ui';
+import { Banner, Button, ButtonRow, spacing } from '@/ui';
 
 import { useCancelProposal } from '../queries';
 
@@ -15,16 +15,18 @@ interface ProposalActionsProps {
 
 export function ProposalActions({ proposalId, disabled, onConfirm }: ProposalActionsProps) {
   const { t } = useTranslation();
-  const isLargeText = useIsLargeText();
   const lock = useMoneyLock();
   const cancellation = useCancelProposal();
-  const buttonStyle = !isLargeText && styles.button;
 
   return (
     <View style={styles.actions}>
-      {lock?.reason === 'unverified' && <Banner icon="lock-closed" title={lock.title} action={lock.action} />}
-      {cancellation.error && <Banner tone="negative" message={getErrorMessage(cancellation.error)} />}
-      <View style={isLargeText ? styles.column : styles.row}>
+      {lock?.reason === 'unverified' && (
+        <Banner icon="lock-closed" title={lock.title} action={lock.action} />
+      )}
+      {cancellation.error && (
+        <Banner tone="negative" message={getErrorMessage(cancellation.error)} />
+      )}
+      <ButtonRow>
         <Button
           label={t('common.cancel')}
           variant="secondary"
@@ -32,7 +34,6 @@ export function ProposalActions({ proposalId, disabled, onConfirm }: ProposalAct
           disabled={disabled || lock?.reason === 'offline'}
           loading={cancellation.isPending}
           onPress={() => cancellation.mutate({ path: { id: proposalId } })}
-          style={buttonStyle}
         />
         <Button
           label={t('common.confirm')}
@@ -43,16 +44,12 @@ export function ProposalActions({ proposalId, disabled, onConfirm }: ProposalAct
             Keyboard.dismiss();
             onConfirm();
           }}
-          style={buttonStyle}
         />
-      </View>
+      </ButtonRow>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   actions: { gap: spacing.md, padding: spacing.md },
-  row: { flexDirection: 'row', gap: spacing.sm },
-  column: { flexDirection: 'column-reverse', gap: spacing.sm },
-  button: { flex: 1 },
 });

@@ -2,7 +2,18 @@ import { StyleSheet, View } from 'react-native';
 
 import type { Proposal } from '@/api';
 import { formatMoney, useTranslation } from '@/i18n';
-import { Amount, Badge, DetailRow, Group, IconTile, spacing, Text, useRemainingSeconds, type IconName, type Tone } from '@/ui';
+import {
+  Amount,
+  Badge,
+  DetailRow,
+  Group,
+  IconTile,
+  spacing,
+  Text,
+  useRemainingSeconds,
+  type IconName,
+  type Tone,
+} from '@/ui';
 
 import { buildProposalRows, describeCounterparty } from './describeProposal';
 import { ProposalActions } from './ProposalActions';
@@ -38,7 +49,9 @@ interface ProposalCardProps {
 export function ProposalCard({ proposal, loadedAtMs, disabled, onConfirm }: ProposalCardProps) {
   const { t } = useTranslation();
   const isOpenOnServer = proposal.state === 'proposed';
-  const remainingSeconds = useRemainingSeconds(isOpenOnServer ? loadedAtMs + proposal.expiresInSeconds * 1000 : 0);
+  const remainingSeconds = useRemainingSeconds(
+    isOpenOnServer ? loadedAtMs + proposal.expiresInSeconds * 1000 : 0,
+  );
   const state = isOpenOnServer && remainingSeconds === 0 ? 'expired' : proposal.state;
   const isVoid = state === 'cancelled' || state === 'expired';
 
@@ -46,14 +59,27 @@ export function ProposalCard({ proposal, loadedAtMs, disabled, onConfirm }: Prop
     <Group testID={`proposal-${state}`}>
       <View style={styles.summary}>
         <View style={styles.header}>
-          <IconTile icon={ACTION_ICONS[proposal.action]} tone={isVoid ? 'neutral' : 'brand'} size={28} />
+          <IconTile
+            icon={ACTION_ICONS[proposal.action]}
+            tone={isVoid ? 'neutral' : 'brand'}
+            size={28}
+          />
           <Text variant="subhead" weight="semibold" color="textSecondary" style={styles.action}>
             {t(`assistant.proposal.actions.${proposal.action}`)}
           </Text>
-          <Badge label={t(`assistant.proposal.states.${state}`)} tone={STATE_TONES[state]} icon={state === 'confirmed' ? 'checkmark' : undefined} />
+          <Badge
+            label={t(`assistant.proposal.states.${state}`)}
+            tone={STATE_TONES[state]}
+            icon={state === 'confirmed' ? 'checkmark' : undefined}
+          />
         </View>
         <View accessible>
-          <Amount variant={isVoid ? 'title2' : 'largeTitle'} amountMinor={proposal.amountMinor} currency={proposal.currency} struck={isVoid} />
+          <Amount
+            variant={isVoid ? 'title2' : 'largeTitle'}
+            amountMinor={proposal.amountMinor}
+            currency={proposal.currency}
+            struck={isVoid}
+          />
           <Text variant="headline" color={isVoid ? 'textMuted' : 'textPrimary'}>
             {describeCounterparty(proposal)}
           </Text>
@@ -66,10 +92,18 @@ export function ProposalCard({ proposal, loadedAtMs, disabled, onConfirm }: Prop
       </View>
       {!isVoid && buildProposalRows(proposal).map((row) => <DetailRow key={row.label} {...row} />)}
       {!isVoid && (
-        <DetailRow label={t('review.total')} value={formatMoney(proposal.totalMinor, proposal.sourceCurrency)} emphasized />
+        <DetailRow
+          label={t('review.total')}
+          value={formatMoney(proposal.totalMinor, proposal.sourceCurrency)}
+          emphasized
+        />
       )}
       {state === 'proposed' && (
-        <ProposalActions proposalId={proposal.id} disabled={disabled} onConfirm={() => onConfirm(proposal)} />
+        <ProposalActions
+          proposalId={proposal.id}
+          disabled={disabled}
+          onConfirm={() => onConfirm(proposal)}
+        />
       )}
     </Group>
   );

@@ -11,12 +11,17 @@ function joinNames(names: string[]): string {
     const count = names.length - listedNames.length;
     return i18n.t('assistant.proposal.moreNames', { names: listedNames.join(', '), count });
   }
-  if (names.length < 2) return names.join('');
-  return i18n.t('assistant.proposal.lastName', { names: names.slice(0, -1).join(', '), name: names.at(-1) });
+  const [name = ''] = names.slice(-1);
+  if (names.length < 2) return name;
+  return i18n.t('assistant.proposal.lastName', {
+    names: names.slice(0, -1).join(', '),
+    name,
+  });
 }
 
 /** The line under the amount: who or what is at the other end. */
-export function describeCounterparty({ action, recipients, details, currency }: Proposal): string {
+export function describeCounterparty(proposal: Proposal): string {
+  const { action, recipients, details, currency, sourceCurrency } = proposal;
   const name = joinNames(recipients.map((recipient) => recipient.name));
   switch (action) {
     case 'request':
@@ -24,7 +29,10 @@ export function describeCounterparty({ action, recipients, details, currency }: 
     case 'split':
       return i18n.t('assistant.proposal.with', { name });
     case 'exchange':
-      return i18n.t('assistant.proposal.currencyPair', { from: details.fromCurrency, to: details.toCurrency });
+      return i18n.t('assistant.proposal.currencyPair', {
+        from: sourceCurrency,
+        to: details.toCurrency ?? currency,
+      });
     case 'savings_in':
       return i18n.t('assistant.proposal.toSavings');
     case 'savings_out':
@@ -40,12 +48,21 @@ export function buildProposalRows(proposal: Proposal): ReviewRow[] {
   const { tabName, frequency, startDate, endDate, toCurrency } = details;
   const rows = [
     { label: i18n.t('assistant.proposal.tab'), value: tabName },
-    { label: i18n.t('assistant.proposal.repeats'), value: frequency && i18n.t(`assistant.proposal.frequencies.${frequency}`) },
+    {
+      label: i18n.t('assistant.proposal.repeats'),
+      value: frequency && i18n.t(`assistant.proposal.frequencies.${frequency}`),
+    },
     { label: i18n.t('assistant.proposal.starts'), value: startDate && formatDate(startDate) },
     { label: i18n.t('assistant.proposal.ends'), value: endDate && formatDate(endDate) },
     ...buildNoteRows(details.note),
-    { label: i18n.t('review.rate'), value: rate && formatRate(rate, sourceCurrency, toCurrency ?? proposal.currency) },
-    { label: i18n.t('review.fee'), value: feeMinor ? formatMoney(feeMinor, sourceCurrency) : i18n.t('review.noFee') },
+    {
+      label: i18n.t('review.rate'),
+      value: rate && formatRate(rate, sourceCurrency, toCurrency ?? proposal.currency),
+    },
+    {
+      label: i18n.t('review.fee'),
+      value: feeMinor ? formatMoney(feeMinor, sourceCurrency) : i18n.t('review.noFee'),
+    },
   ];
   return rows.filter((row): row is ReviewRow => Boolean(row.value));
 }

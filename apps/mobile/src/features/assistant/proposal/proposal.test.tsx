@@ -75,7 +75,10 @@ it('pays the terms of the Proposal after Review', async () => {
 
 it('is cancelled by Cancel', async () => {
   const { backend } = await renderProposal();
-  backend.setHandlers({ 'POST /proposals/:id/cancel': {}, ...buildHistory({ state: 'cancelled' }) });
+  backend.setHandlers({
+    'POST /proposals/:id/cancel': {},
+    ...buildHistory({ state: 'cancelled' }),
+  });
 
   await pressButton('Cancel');
 

@@ -15,7 +15,13 @@ function getIconName({ status, mode, notice }: VoiceInput): IconName {
 }
 
 /** Hold to talk and slide away to cancel. A tap, or a screen reader's, starts and stops instead. */
-export function MicrophoneButton({ voice, emphasized }: { voice: VoiceInput; emphasized: boolean }) {
+export function MicrophoneButton({
+  voice,
+  emphasized,
+}: {
+  voice: VoiceInput;
+  emphasized: boolean;
+}) {
   const { t } = useTranslation();
   const styles = useStyles();
   const pressRef = useRef({ pageX: 0, pageY: 0, startedAtMs: 0 });
@@ -39,7 +45,8 @@ export function MicrophoneButton({ voice, emphasized }: { voice: VoiceInput; emp
 
   function handleRelease() {
     if (isCancelling) voice.cancelRecording();
-    else if (Date.now() - pressRef.current.startedAtMs > MAX_TAP_DURATION_MS) voice.finishRecording();
+    else if (Date.now() - pressRef.current.startedAtMs > MAX_TAP_DURATION_MS)
+      voice.finishRecording();
     else voice.setMode('hands_free');
   }
 
@@ -71,7 +78,11 @@ export function MicrophoneButton({ voice, emphasized }: { voice: VoiceInput; emp
         isDisabled && styles.disabled,
       ]}
     >
-      <Icon name={getIconName(voice)} size={21} color={isCancelling ? 'negative' : isFilled ? 'onBrand' : 'textSecondary'} />
+      <Icon
+        name={getIconName(voice)}
+        size={21}
+        color={isCancelling ? 'negative' : isFilled ? 'onBrand' : 'textSecondary'}
+      />
     </View>
   );
 }

@@ -33,7 +33,13 @@ export function RecordingMeter({ recorder }: { recorder: AudioRecorder }) {
   return (
     <View style={styles.meter}>
       <View style={styles.dot} />
-      <Text variant="subhead" weight="medium" maxFontSizeMultiplier={1.3} style={styles.timer} testID="recording-timer">
+      <Text
+        variant="subhead"
+        weight="medium"
+        maxFontSizeMultiplier={1.3}
+        style={styles.timer}
+        testID="recording-timer"
+      >
         {`0:${String(elapsedSeconds).padStart(2, '0')}`}
       </Text>
       <View aria-hidden style={styles.bars}>

@@ -18,10 +18,15 @@ export function VoiceNoticeBanner({ notice }: { notice: VoiceNotice }) {
           icon="mic-off"
           title={t('assistant.voice.deniedTitle')}
           message={t('assistant.voice.deniedMessage')}
-          action={{ label: t('assistant.voice.openSettings'), onPress: () => systemService.openSettings() }}
+          action={{
+            label: t('assistant.voice.openSettings'),
+            onPress: () => systemService.openSettings(),
+          }}
         />
       );
     case 'failed':
-      return <Banner tone="negative" title={t('assistant.voice.failedTitle')} message={notice.reason} />;
+      return (
+        <Banner tone="negative" title={t('assistant.voice.failedTitle')} message={notice.reason} />
+      );
   }
 }

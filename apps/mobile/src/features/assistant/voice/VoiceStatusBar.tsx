@@ -26,7 +26,12 @@ export function VoiceStatusBar({ voice }: { voice: VoiceInput }) {
   if (voice.mode === 'hands_free') {
     return (
       <View style={styles.bar}>
-        <IconButton icon="close" variant="filled" accessibilityLabel={t('assistant.voice.cancel')} onPress={voice.cancelRecording} />
+        <IconButton
+          icon="close"
+          variant="filled"
+          accessibilityLabel={t('assistant.voice.cancel')}
+          onPress={voice.cancelRecording}
+        />
         <RecordingMeter recorder={voice.recorder} />
       </View>
     );
@@ -36,7 +41,11 @@ export function VoiceStatusBar({ voice }: { voice: VoiceInput }) {
       <RecordingMeter recorder={voice.recorder} />
       <View style={styles.hint}>
         {!isCancelling && <Icon name="chevron-back" size={14} color="textMuted" />}
-        <Text variant="footnote" color={isCancelling ? 'negative' : 'textMuted'} maxFontSizeMultiplier={1.3}>
+        <Text
+          variant="footnote"
+          color={isCancelling ? 'negative' : 'textMuted'}
+          maxFontSizeMultiplier={1.3}
+        >
           {t(isCancelling ? 'assistant.voice.releaseToCancel' : 'assistant.voice.slideToCancel')}
         </Text>
       </View>

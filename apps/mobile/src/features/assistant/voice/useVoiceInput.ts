@@ -48,7 +48,9 @@ export function useVoiceInput(onTranscript: (transcript: Transcript) => void): V
 
   const transcription = useMutation({
     mutationFn: async (uri: string) =>
-      transcribeAudio(await systemService.createUploadPart({ uri, name: 'voice.m4a', type: 'audio/mp4' })),
+      transcribeAudio(
+        await systemService.createUploadPart({ uri, name: 'voice.m4a', type: 'audio/mp4' }),
+      ),
     meta: { invalidate: false },
     onSuccess: onTranscript,
     onError: (error) => setNotice({ kind: 'failed', reason: getErrorMessage(error) }),
