@@ -186,13 +186,11 @@ describe('the history', () => {
 
     fireEvent(thread, 'layout', { nativeEvent: { layout } });
     fireEvent(thread, 'contentSizeChange', 400, 80_000);
-    screen
-      .getAllByTestId('chat-message')
-      .forEach((row, index) =>
-        fireEvent(row, 'layout', {
-          nativeEvent: { layout: { ...layout, y: index * 80, height: 80 } },
-        }),
-      );
+    screen.getAllByTestId('chat-message').forEach((row, index) =>
+      fireEvent(row, 'layout', {
+        nativeEvent: { layout: { ...layout, y: index * 80, height: 80 } },
+      }),
+    );
     await advanceTime(2000);
 
     expect(screen.getAllByTestId('chat-message').length).toBeLessThan(60);
