@@ -24,12 +24,23 @@ MIN_SPEECH_SAMPLE_COUNT = SAMPLE_RATE // 8
 MIN_SPEECH_RANGE_DECIBELS = 6
 MAX_NOISE_RANGE_DECIBELS = 2.5
 
+MIN_WIENER_GAIN = 0.12
+NOISE_SMOOTHING_BIN_COUNT = 9
+# Bins below 1,250 Hz, where speech stands out from noise the most.
+LOW_BIN_COUNT = 40
 
-def _build_mel_filters() -> FloatArray:
+PITCH_FRAME_LENGTH = 640
+PITCH_RANGE_HERTZ = (70, 320)
+PITCH_CUTOFF_HERTZ = 900
+# A higher voice has a shorter vocal tract and higher formants, so its mel filters move up.
+WARP_FACTOR_BY_PITCH_HERTZ = {135: 1.0, 170: 1.1}
+
+
+def _build_mel_filters(warp_factor: float) -> FloatArray:
     low_mel, high_mel = 2595 * np.log10(1 + np.array(FILTER_RANGE_HERTZ) / 700)
     edges = 700 * (10 ** (np.linspace(low_mel, high_mel, FILTER_COUNT + 2) / 2595) - 1)
     bin_width = SAMPLE_RATE / FFT_SIZE
-    edges = np.round(edges / bin_width) * bin_width
+    edges = np.round(warp_factor * edges / bin_width) * bin_width
     left, center, right = edges[:-2], edges[1:-1], edges[2:]
     frequencies = np.arange(FFT_SIZE // 2 + 1)[:, None] * bin_width
     rising = (frequencies - left) / (center - left)
@@ -47,7 +58,6 @@ def _build_cosine_transforms() -> tuple[FloatArray, FloatArray]:
     return np.asarray(basis * lifter, np.float32), np.asarray((basis / lifter).T, np.float32)
 
 
-MEL_FILTERS = _build_mel_filters()
 DCT, INVERSE_DCT = _build_cosine_transforms()
 
 
@@ -77,7 +87,42 @@ def compute_cepstra(samples: FloatArray) -> FloatArray:
     signal = samples * (NORMALIZED_PEAK / np.abs(samples).max()) + dither
     frames = _split_frames(signal[1:] - PRE_EMPHASIS * signal[:-1])
     power_spectra = np.abs(np.fft.rfft(frames * np.hamming(FRAME_LENGTH), FFT_SIZE)) ** 2
-    return np.asarray(np.log(power_spectra @ MEL_FILTERS) @ DCT.T, np.float32)
+    pitches, warp_factors = zip(*WARP_FACTOR_BY_PITCH_HERTZ.items(), strict=True)
+    mel_filters = _build_mel_filters(
+        float(np.interp(estimate_pitch(samples), pitches, warp_factors))
+    )
+    return np.asarray(np.log(_suppress_noise(power_spectra) @ mel_filters) @ DCT.T, np.float32)
+
+
+def estimate_pitch(samples: FloatArray) -> float:
+    """Return the median pitch of the loudest frames in hertz, by autocorrelation."""
+    fft_size = 2 * PITCH_FRAME_LENGTH
+    frames = sliding_window_view(samples, PITCH_FRAME_LENGTH)[::FRAME_STEP]
+    energies = np.square(frames).sum(axis=1)
+    loud_frames = frames[energies >= np.percentile(energies, 70)]
+    magnitudes = np.abs(np.fft.rfft(loud_frames * np.hanning(PITCH_FRAME_LENGTH), fft_size))
+    # Magnitudes rather than powers, so that one strong harmonic does not decide the period.
+    correlations = np.fft.irfft(
+        magnitudes[:, : PITCH_CUTOFF_HERTZ * fft_size // SAMPLE_RATE], fft_size
+    )
+    max_lag, min_lag = (SAMPLE_RATE // hertz for hertz in PITCH_RANGE_HERTZ)
+    lags = min_lag + correlations[:, min_lag:max_lag].argmax(axis=1)
+    return float(SAMPLE_RATE / np.median(lags))
+
+
+def _suppress_noise(power_spectra: FloatArray) -> FloatArray:
+    """Apply a Wiener filter, which removes the noise between harmonics before bins are summed."""
+    quiet_order = np.argsort(power_spectra[:, :LOW_BIN_COUNT].sum(axis=1))
+    noise_spectrum = power_spectra[quiet_order[: max(10, len(quiet_order) // 10)]].mean(axis=0)
+    noise_spectrum = compute_moving_average(noise_spectrum, NOISE_SMOOTHING_BIN_COUNT)
+    gains = 1 - noise_spectrum / compute_moving_average(power_spectra, 3)
+    return np.asarray(power_spectra * np.maximum(gains, MIN_WIENER_GAIN), np.float32)
+
+
+def compute_moving_average(values: FloatArray, window_size: int) -> FloatArray:
+    """Average along the first axis, repeating the edges. `window_size` is odd."""
+    indexes = np.arange(len(values))[:, None] + np.arange(window_size) - window_size // 2
+    return np.asarray(values[indexes.clip(0, len(values) - 1)].mean(axis=1), np.float32)
 
 
 def _split_frames(samples: FloatArray) -> FloatArray:

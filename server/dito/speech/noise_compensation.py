@@ -5,8 +5,7 @@ In the cepstral domain, clean speech x, a channel h and additive noise n combine
     y = x + h + DCT log(1 + exp(INVERSE_DCT (n - x - h)))
 
 The noise is measured in the quietest frames, the channel is fitted by expectation-maximization,
-and every Gaussian is moved to where that formula puts it. The audio itself is not filtered, and
-without noise the model stays as it is.
+and every Gaussian is moved to where that formula puts it. Without noise the model stays as it is.
 """
 
 from typing import NamedTuple
@@ -15,7 +14,13 @@ import numpy as np
 
 from dito.speech.acoustic_model import Gaussians, load_gaussians
 from dito.speech.audio import FloatArray
-from dito.speech.features import CEPSTRUM_SIZE, DCT, FILTER_COUNT, INVERSE_DCT
+from dito.speech.features import (
+    CEPSTRUM_SIZE,
+    DCT,
+    FILTER_COUNT,
+    INVERSE_DCT,
+    compute_moving_average,
+)
 
 NOISE_FRAME_FRACTION = 0.08
 MIN_NOISE_FRAME_COUNT = 10
@@ -23,6 +28,8 @@ ENERGY_SMOOTHING_FRAME_COUNT = 5
 CHANNEL_ITERATION_COUNT = 4
 # The louder half of the frames lies about this far above the model's zero in coefficient 0.
 SPEECH_ENERGY_OFFSET = 8
+# The fit overestimates the level of speech that is partly below the noise.
+CHANNEL_ENERGY_CORRECTION = 0
 # Every fourth Gaussian is enough to fit the 13 coefficients of the channel.
 CHANNEL_GAUSSIAN_STEP = 4
 # Gaussians that training never reached have a variance of zero.
@@ -43,8 +50,7 @@ class Environment(NamedTuple):
 
 def estimate_environment(cepstra: FloatArray) -> Environment:
     energies = cepstra[:, 0]
-    padded_energies = np.pad(energies, ENERGY_SMOOTHING_FRAME_COUNT // 2, "edge")
-    smoothed = np.convolve(padded_energies, np.ones(ENERGY_SMOOTHING_FRAME_COUNT), "valid")
+    smoothed = compute_moving_average(energies, ENERGY_SMOOTHING_FRAME_COUNT)
     noise_frame_count = max(MIN_NOISE_FRAME_COUNT, int(len(cepstra) * NOISE_FRAME_FRACTION))
     noise_frames = cepstra[np.argsort(smoothed)[:noise_frame_count]]
     channel = cepstra[energies >= np.median(energies)].mean(axis=0)
@@ -58,6 +64,7 @@ def estimate_environment(cepstra: FloatArray) -> Environment:
     )
     for _ in range(CHANNEL_ITERATION_COUNT):
         environment = environment._replace(channel=_update_channel(cepstra, mixture, environment))
+    environment.channel[0] -= CHANNEL_ENERGY_CORRECTION
     return environment
 
 

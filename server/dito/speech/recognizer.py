@@ -4,6 +4,7 @@ from pathlib import Path
 from tempfile import TemporaryDirectory
 
 from pocketsphinx import Decoder
+from threadpoolctl import threadpool_limits
 
 from dito.speech import features
 from dito.speech.acoustic_model import MODEL_DIRECTORY, Gaussians, write_parameters
@@ -17,6 +18,9 @@ from dito.speech.model_cache import (
 )
 from dito.speech.noise_compensation import adapt_gaussians, estimate_environment
 from dito.speech.vocabulary import Vocabulary, format_class_definitions, format_dictionary
+
+# The matrices here are small, and idle BLAS threads would double the CPU time by spinning.
+threadpool_limits(limits=1, user_api="blas")
 
 
 def recognize_words(samples: FloatArray, *, vocabulary: Vocabulary, prompt: Prompt) -> list[str]:
