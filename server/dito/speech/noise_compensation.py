@@ -28,8 +28,6 @@ ENERGY_SMOOTHING_FRAME_COUNT = 5
 CHANNEL_ITERATION_COUNT = 4
 # The louder half of the frames lies about this far above the model's zero in coefficient 0.
 SPEECH_ENERGY_OFFSET = 8
-# The fit overestimates the level of speech that is partly below the noise.
-CHANNEL_ENERGY_CORRECTION = 0
 # Every fourth Gaussian is enough to fit the 13 coefficients of the channel.
 CHANNEL_GAUSSIAN_STEP = 4
 # Gaussians that training never reached have a variance of zero.
@@ -64,7 +62,6 @@ def estimate_environment(cepstra: FloatArray) -> Environment:
     )
     for _ in range(CHANNEL_ITERATION_COUNT):
         environment = environment._replace(channel=_update_channel(cepstra, mixture, environment))
-    environment.channel[0] -= CHANNEL_ENERGY_CORRECTION
     return environment
 
 

@@ -24,6 +24,10 @@
       #root {
         display: flex;
       }
+      /* A phone's multiline input grows with its text. */
+      textarea {
+        field-sizing: content;
+      }
       /* Inter is the closest to the phones' system fonts. Icons set their font inline. */
       [dir]:not([style*='font-family']),
       input,

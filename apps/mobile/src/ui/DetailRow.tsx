@@ -13,6 +13,8 @@ type DetailRowProps = {
   valueColor?: ColorName;
   /** For the total of a group. */
   emphasized?: boolean;
+  /** For read-only rows that share one block, without hairlines. */
+  compact?: boolean;
   onPress?: () => void;
   testID?: string;
 };
@@ -22,6 +24,7 @@ export function DetailRow({
   value,
   valueColor = 'textPrimary',
   emphasized = false,
+  compact = false,
   onPress,
   testID,
 }: DetailRowProps) {
@@ -61,7 +64,7 @@ export function DetailRow({
       {content}
     </Touchable>
   ) : (
-    <View accessible style={styles.row} testID={testID}>
+    <View accessible style={[styles.row, compact && styles.compact]} testID={testID}>
       {content}
     </View>
   );
@@ -76,6 +79,7 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.md,
     paddingHorizontal: spacing.lg,
   },
+  compact: { minHeight: 0, paddingVertical: spacing.xs },
   body: {
     flex: 1,
     flexDirection: 'row',

@@ -13,6 +13,7 @@ import {
   listChatMessagesInfiniteOptions,
   listChatMessagesInfiniteQueryKey,
   listChatSuggestionsOptions,
+  PAGINATION,
   transcribeRecording,
   UPLOAD_OPTIONS,
   useIdempotentMutation,
@@ -31,8 +32,7 @@ function selectMessages(history: History): ChatMessage[] {
 export function useMessages() {
   return useInfiniteQuery({
     ...listChatMessagesInfiniteOptions(),
-    initialPageParam: {},
-    getNextPageParam: (page) => page.next,
+    ...PAGINATION,
     select: selectMessages,
   });
 }
@@ -41,15 +41,24 @@ export function useSuggestions() {
   return useQuery(listChatSuggestionsOptions());
 }
 
-function addExchange(history: History, text: string, reply: ChatMessage): History {
+function expireProposal(message: ChatMessage): ChatMessage {
+  if (message.proposal?.state !== 'proposed') return message;
+  return { ...message, proposal: { ...message.proposal, state: 'expired' } };
+}
+
+function addReply(history: History, text: string, reply: ChatMessage): History {
   const [firstPage, ...olderPages] = history.pages;
   if (!firstPage || selectMessages(history).some(({ id }) => id === reply.id)) return history;
   const userMessage: ChatMessage = { ...reply, id: `${reply.id}-prompt`, role: 'user', text };
-  const results = [reply, userMessage, ...firstPage.results];
+  // As on the server, a new Proposal replaces the open one.
+  const earlierMessages = reply.proposal
+    ? firstPage.results.map(expireProposal)
+    : firstPage.results;
+  const results = [reply, userMessage, ...earlierMessages];
   return { ...history, pages: [{ ...firstPage, results }, ...olderPages] };
 }
 
-/** Shows the reply at once; the refetch that follows also updates earlier Proposals. */
+/** Shows the reply at once, without waiting for the refetch that follows. */
 export function useCreateMessage() {
   const queryClient = useQueryClient();
 
@@ -59,7 +68,7 @@ export function useCreateMessage() {
     onSuccess: (reply, text) =>
       queryClient.setQueryData<History>(
         listChatMessagesInfiniteQueryKey(),
-        (history) => history && addExchange(history, text, reply),
+        (history) => history && addReply(history, text, reply),
       ),
   });
 }

@@ -18,7 +18,7 @@ export const assistant = {
   },
   composer: {
     label: 'Message',
-    placeholder: 'Ask or pay…',
+    placeholder: 'Type or hold to talk',
     send: 'Send message',
   },
   voice: {
@@ -51,7 +51,7 @@ export const assistant = {
       savings_out: 'From savings',
     },
     states: {
-      proposed: 'Not sent yet',
+      proposed: 'To confirm',
       confirmed: 'Confirmed',
       cancelled: 'Cancelled',
       expired: 'Expired',
@@ -70,6 +70,5 @@ export const assistant = {
     starts: 'Starts',
     ends: 'Ends',
     confirmHint: 'Opens the review',
-    expiredMessage: 'Ask again to get today’s figures.',
   },
 } as const;

@@ -84,19 +84,19 @@ export function ProposalCard({ proposal, loadedAtMs, disabled, onConfirm }: Prop
             {describeCounterparty(proposal)}
           </Text>
         </View>
-        {state === 'expired' && (
-          <Text variant="footnote" color="textSecondary">
-            {t('assistant.proposal.expiredMessage')}
-          </Text>
-        )}
       </View>
-      {!isVoid && buildProposalRows(proposal).map((row) => <DetailRow key={row.label} {...row} />)}
       {!isVoid && (
-        <DetailRow
-          label={t('review.total')}
-          value={formatMoney(proposal.totalMinor, proposal.sourceCurrency)}
-          emphasized
-        />
+        <View style={styles.details}>
+          {buildProposalRows(proposal).map((row) => (
+            <DetailRow key={row.label} {...row} compact />
+          ))}
+          <DetailRow
+            label={t('review.total')}
+            value={formatMoney(proposal.totalMinor, proposal.sourceCurrency)}
+            emphasized
+            compact
+          />
+        </View>
       )}
       {state === 'proposed' && (
         <ProposalActions
@@ -113,4 +113,5 @@ const styles = StyleSheet.create({
   summary: { gap: spacing.sm, padding: spacing.lg },
   header: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.sm },
   action: { flexGrow: 1 },
+  details: { paddingVertical: spacing.sm },
 });

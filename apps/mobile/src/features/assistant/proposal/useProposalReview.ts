@@ -5,6 +5,7 @@ import { useScheduleReview } from '@/features/recurring';
 import { useRequestReview } from '@/features/requests';
 import { useSavingsReview } from '@/features/savings';
 import { useSendReview } from '@/features/send';
+import { useSettlementReview, useSplitReview } from '@/features/tabs';
 
 /** The API leaves a field null unless the Proposal's action uses it. */
 function requireField<T>(value: T | null | undefined): T {
@@ -18,6 +19,8 @@ export function useProposalReview(): (proposal: Proposal) => void {
   const reviewSend = useSendReview();
   const reviewRequest = useRequestReview();
   const reviewExchange = useExchangeReview();
+  const reviewSplit = useSplitReview();
+  const reviewSettlement = useSettlementReview();
   const reviewSchedule = useScheduleReview();
   const reviewPix = usePixReview();
   const reviewSavingsMove = useSavingsReview();
@@ -25,6 +28,7 @@ export function useProposalReview(): (proposal: Proposal) => void {
   return (proposal) => {
     const { id: proposalId, amountMinor, currency, sourceCurrency, details } = proposal;
     const terms = { proposalId, amountMinor, currency, note: details.note };
+    const tabName = details.tabName ?? undefined;
     const contactIds = proposal.recipients.flatMap(({ contactId }) => contactId ?? []);
 
     switch (proposal.action) {
@@ -39,6 +43,21 @@ export function useProposalReview(): (proposal: Proposal) => void {
           fromCurrency: requireField(details.fromCurrency),
           toCurrency: requireField(details.toCurrency),
           fixedSide: requireField(details.fixedSide),
+        });
+      case 'split':
+        return reviewSplit({
+          proposalId,
+          amountMinor,
+          currency,
+          description: details.note,
+          ...(details.tabId ? { tabId: details.tabId, tabName } : { contactIds }),
+        });
+      case 'settle':
+        return reviewSettlement({
+          proposalId,
+          tabId: requireField(details.tabId),
+          tabName,
+          sourceCurrency,
         });
       case 'recurring':
         return reviewSchedule({

@@ -29,7 +29,8 @@ export function MicrophoneButton({
   const isHolding = isRecording && voice.mode !== 'hands_free';
   const isCancelling = isRecording && voice.mode === 'cancelling';
   const isDisabled = !voice.isAvailable || voice.status === 'transcribing';
-  const isFilled = emphasized || isRecording;
+  const idleColor = emphasized ? 'canvas' : 'textSecondary';
+  const recordingColor = isCancelling ? 'negative' : 'onBrand';
 
   function handlePressStart({ nativeEvent: { pageX, pageY } }: GestureResponderEvent) {
     pressRef.current = { pageX, pageY, startedAtMs: Date.now() };
@@ -72,17 +73,14 @@ export function MicrophoneButton({
       onResponderTerminate={voice.cancelRecording}
       style={[
         styles.button,
-        isFilled && styles.filled,
+        emphasized && styles.emphasized,
+        isRecording && styles.recording,
         isHolding && styles.held,
         isCancelling && styles.cancelling,
         isDisabled && styles.disabled,
       ]}
     >
-      <Icon
-        name={getIconName(voice)}
-        size={21}
-        color={isCancelling ? 'negative' : isFilled ? 'onBrand' : 'textSecondary'}
-      />
+      <Icon name={getIconName(voice)} size={21} color={isRecording ? recordingColor : idleColor} />
     </View>
   );
 }
@@ -95,7 +93,8 @@ const useStyles = createStyles(({ colors }) => ({
     justifyContent: 'center',
     borderRadius: radius.pill,
   },
-  filled: { backgroundColor: colors.brand },
+  emphasized: { backgroundColor: colors.textPrimary },
+  recording: { backgroundColor: colors.brand },
   // Large enough to show around a thumb.
   held: { transform: [{ scale: 1.4 }] },
   cancelling: { backgroundColor: colors.negativeSubtle },

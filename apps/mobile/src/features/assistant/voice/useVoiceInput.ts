@@ -110,7 +110,6 @@ export function useVoiceInput(onTranscript: (transcript: Transcript) => void): V
 
   useEffect(() => {
     if (status !== 'recording') return;
-    if (!isAvailable) onInterruption();
     const timer = setTimeout(() => onTimeLimit(), MAX_DURATION_MS);
     const subscription = AppState.addEventListener('change', (state) => {
       if (state === 'background') onInterruption();
@@ -119,9 +118,10 @@ export function useVoiceInput(onTranscript: (transcript: Transcript) => void): V
       clearTimeout(timer);
       subscription.remove();
     };
-  }, [status, isAvailable]);
+  }, [status]);
 
-  useEffect(() => () => onInterruption(), []);
+  // Leaving the screen, losing the connection and unmounting all discard the recording.
+  useEffect(() => () => onInterruption(), [isAvailable]);
 
   return {
     status,

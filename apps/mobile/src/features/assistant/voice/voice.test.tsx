@@ -140,6 +140,15 @@ it('stops when the app moves to the background', async () => {
   expect(backend.getRequests(TRANSCRIBE)).toEqual([]);
 });
 
+it('stops when the connection is lost', async () => {
+  await renderComposer();
+  await touchMicrophone('responderGrant');
+
+  await setOffline(true);
+
+  expect(fakeRecorder.stop).toHaveBeenCalledTimes(1);
+});
+
 it('releases the audio session afterwards', async () => {
   await renderComposer();
 
