@@ -20,6 +20,8 @@ LIFTER = 22
 
 NORMALIZED_PEAK = 8000
 MIN_AUDIBLE_AMPLITUDE = 3
+# A codec smears the edge of a sound over this many samples of the adjacent silence.
+CODEC_ECHO_SAMPLE_COUNT = 560
 MIN_SPEECH_SAMPLE_COUNT = SAMPLE_RATE // 8
 MIN_SPEECH_RANGE_DECIBELS = 6
 MAX_NOISE_RANGE_DECIBELS = 2.5
@@ -69,7 +71,12 @@ def trim_digital_silence(samples: FloatArray) -> FloatArray:
     audible_indexes = np.flatnonzero(np.abs(samples) >= MIN_AUDIBLE_AMPLITUDE)
     if len(audible_indexes) < MIN_SPEECH_SAMPLE_COUNT:
         return samples[:0]
-    trimmed = samples[audible_indexes[0] : audible_indexes[-1] + 1]
+    start, end = audible_indexes[0], audible_indexes[-1] + 1
+    if start > FRAME_STEP:
+        start += CODEC_ECHO_SAMPLE_COUNT
+    if end < len(samples) - FRAME_STEP:
+        end -= CODEC_ECHO_SAMPLE_COUNT
+    trimmed = samples[start:end]
     has_noise_floor = _measure_level_range(trimmed, 2, 10) <= MAX_NOISE_RANGE_DECIBELS
     return trimmed if has_noise_floor else samples
 
