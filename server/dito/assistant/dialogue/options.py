@@ -7,16 +7,27 @@ from dito.assistant.dialogue.state import DialogueState, Option, SlotName
 from dito.assistant.language.commands import Command
 from dito.assistant.language.conversation import Signal, parse_option_index
 from dito.assistant.language.entities import Person, TabName
+from dito.assistant.language.intents import Action
 from dito.assistant.language.mentions import create_unknown_person
 from dito.assistant.language.normalize import normalize_name, normalize_text
 from dito.assistant.language.parser import ParsedMessage, ParsingContext, parse_message
-from dito.assistant.language.slots import Slots
+from dito.assistant.language.slots import Slots, extract_slots
 from dito.assistant.language.utterance import Utterance, compile_pattern
 from dito.assistant.language.vocabulary import PUNCTUATION
 
 MAX_NAME_WORD_COUNT = 3
 NAME_ANSWER_FILLER = compile_pattern(
     PUNCTUATION, r"please|thanks|it is|to|with|from|for|my|the|i mean|i meant|no|yes|one|tab"
+)
+# Out of context these are reports or questions. After the assistant has asked, they are answers.
+INDIRECT_AMOUNT = compile_pattern(
+    r"(?:(?:it|the (?:amount|total)) was(?: for)?|(?:he|she|they|i) (?:borrowed|lent \S+)"
+    rf"|how does|is|would) <amount>(?: sound| ok| okay| work| possible)?(?: {PUNCTUATION})?",
+    rf"<amount> is how much i(?: \w+){{1,4}}(?: {PUNCTUATION})?",
+)
+INDIRECT_PAYER = compile_pattern(
+    r"<person> (?:is|will|will be) (?:pay|send)(?:ing)?(?: me)?(?: it| the money| <amount>)?"
+    rf"(?: {PUNCTUATION})?"
 )
 
 
@@ -33,12 +44,22 @@ def substitute_answer(
     words = normalize_text(message.words.source).remove(NAME_ANSWER_FILLER)
     if state.pending_slot is SlotName.TAB and (tab := _match_tab(message, words, context)):
         return _create_answer(message, tab, Slots(tab=tab))
+    if _is_indirect_answer(message, state):
+        slots = extract_slots(message.words, today=context.today)
+        return replace(message, commands=[Command(message.words, None, slots, "")], topic=None)
     is_name_expected = state.pending_slot is SlotName.RECIPIENT and message.topic is None
     has_entity = any(token.entity for token in message.words.tokens)
     if not is_name_expected or has_entity or len(words.tokens) > MAX_NAME_WORD_COUNT:
         return message
     person = create_unknown_person(words, contacts=context.contacts)
     return _create_answer(message, person, Slots(people=(person,))) if person else message
+
+
+def _is_indirect_answer(message: ParsedMessage, state: DialogueState) -> bool:
+    if state.pending_slot is SlotName.AMOUNT:
+        return message.words.matches(INDIRECT_AMOUNT)
+    is_request = state.draft is not None and state.draft.action is Action.REQUEST
+    return is_request and message.words.matches(INDIRECT_PAYER)
 
 
 def _select_option(message: ParsedMessage, state: DialogueState) -> Option | None:

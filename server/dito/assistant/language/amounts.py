@@ -5,37 +5,53 @@ from decimal import Decimal
 
 from dito.assistant.language.currencies import CURRENCIES_BY_NAME, PREFIX, SUBUNIT, SUBUNITS, UNIT
 from dito.assistant.language.entities import Amount, Currency, Quantity
-from dito.assistant.language.utterance import Span, Utterance, compile_pattern
+from dito.assistant.language.utterance import Span, Utterance, compile_pattern, join_alternatives
 from dito.assistant.language.vocabulary import CLAUSE_END, NUMBER, is_common_word
 
-SCALES = {"hundred": 100, "k": 1000, "thousand": 1000, "grand": 1000, "m": 10**6, "million": 10**6}
+SCALES = {
+    "hundred": 100,
+    **dict.fromkeys(("k", "thousand", "grand"), 10**3),
+    **dict.fromkeys(("m", "mn", "mil", "million"), 10**6),
+    **dict.fromkeys(("b", "bn", "billion"), 10**9),
+}
 SCALE = f"(?:{'|'.join(SCALES)})"
 MAX_DIGIT_COUNT = 15
 
-AMOUNT_PATTERN = compile_pattern(
-    rf"(?:(?P<prefix>{PREFIX}|\S*[$¢-¥₠-₿]) )?"
-    rf"(?:(?:an? )?(?P<number>{NUMBER})(?: (?P<scale>{SCALE}))?"
-    rf"|(?:(?:a|one) )?(?P<bare_scale>hundred|thousand|million)|(?:a|one) (?P<grand>grand)"
-    rf"|(?:an?|one)(?= (?:{SUBUNIT}|{UNIT})(?!\S))(?! (?:real|\S*[$¢-¥₠-₿]))(?! {PREFIX} \d)|^one$)"
-    rf"(?: (?P<subunit>{SUBUNIT})(?!\S)"
+SYMBOL = r"\S*[$¢-¥₠-₿]"
+MAGNITUDE = join_alternatives(
+    rf"(?:an? )?(?P<number>{NUMBER})(?: (?P<scale>{SCALE}))?",
+    r"(?:(?:a|one) )?(?P<bare_scale>hundred|thousand|million)",
+    r"(?:a|one) (?P<grand>grand)",
+    # "A dollar", but not the article of "a $5 payment".
+    rf"(?:an?|one)(?= (?:{SUBUNIT}|{UNIT})(?!\S))(?! {SYMBOL})(?! {PREFIX} \d)",
+    r"^one$",
+)
+UNIT_SUFFIX = join_alternatives(
+    rf"(?P<subunit>{SUBUNIT})(?!\S)",
     # A symbol before another number starts the next amount.
-    rf"| (?!\S*[$¢-¥₠-₿] \d)(?P<unit>{UNIT}|real)(?: (?P<qualifier>{UNIT})(?! \d))?)?"
-    rf"(?:(?: ,| and)? (?P<cents>\d\d?|one|a) (?:{SUBUNIT})"
-    # "and 50" is cents only at the end of a clause: "15 dollars and 50 to Ana" is two payments.
-    rf"| and (?P<final_cents>\d\d){CLAUSE_END}"
-    rf"| (?P<bare_cents>\d\d)(?! (?:{UNIT}|{SCALE}|times|%)(?!\S)))?"
+    rf"(?!{SYMBOL} \d)(?P<unit>{UNIT}|real)(?: (?P<qualifier>{UNIT})(?! \d))?",
 )
-# Arithmetic and relative amounts are never evaluated.
-MODIFIER_BEFORE = re.compile(
-    r"(?:^| )(?:[-−+*/×x]|minus|negative|plus|point|half(?: of)?(?: the| an?)?|quarter(?: of)?"  # noqa: RUF001
-    r"|double|twice|triple|couple(?: of)?|few|several|times|% of(?: the)?|percent of(?: the)?"
-    r"|(?:share|rest|part|portion|remainder) of(?: the)?|the change from|(?<!it )up to"
-    r"|at least|at most|than|between|(?:all|everything) but|except|by|\d+(?:rd|th) of(?: the)?"
-    r"|\d/\d(?: of)?)$"
+CENTS = join_alternatives(
+    rf"(?:, |and )?(?P<cents>\d\d?|one|a) {SUBUNIT}",
+    # "And 50" is cents only at the end of a clause: "15 dollars and 50 to Ana" is two payments.
+    rf"and (?P<final_cents>\d\d){CLAUSE_END}",
+    rf"(?P<bare_cents>\d\d)(?! (?:{UNIT}|{SCALE}|times|%)(?!\S))",
 )
-MODIFIER_AFTER = re.compile(
-    r"(?:[-–+*/×x%]|percent|plus|minus|point|more|less|extra|twice|and an? (?:half|quarter)"  # noqa: RUF001
-    r"|[1-3]\W[2-4])(?: |$)"
+AMOUNT_PATTERN = compile_pattern(
+    rf"(?:(?P<prefix>{PREFIX}|{SYMBOL}) )?{MAGNITUDE}(?: {UNIT_SUFFIX})?(?: {CENTS})?"
+)
+# Arithmetic, ranges and relative amounts are never evaluated.
+OPERATOR = r"[-\u2212\u2013\u00d7+*/x]|plus|minus|point|twice"
+MODIFIER = join_alternatives(
+    rf"{OPERATOR}|negative|double|triple|times|few|several|by",
+    r"(?:half|quarter|couple|\d/\d)(?: of)?(?: the| an?)?",
+    r"(?:%|percent|share|rest|part|portion|remainder|\d+(?:rd|th)) of(?: the)?|the change from",
+    r"(?<!it )up to|at least|at most|than|between|(?:all|everything) but|except",
+)
+MODIFIER_BEFORE = compile_pattern(f"{MODIFIER}$")
+MODIFIER_AFTER = compile_pattern(
+    rf"{OPERATOR}|%|percent|more|less|extra|and an? (?:half|quarter)|[1-3]\W[2-4]",
+    r"dozen|lakhs?|crores?|trillion|(?:\S+ )?(?:cents?|pence)",
 )
 COUNTED_WORDS = {"day", "days", "week", "weeks", "month", "months", "year", "times", "ways"}
 COUNTED_WORDS |= {"people", "friends", "drinks", "transactions", "payments", "things", "am"}

@@ -6,7 +6,7 @@ uncertain command, so an unforeseen sentence costs a question instead of a wrong
 """
 
 from dito.assistant.language.clauses import CLAUSE_START, INDIRECT_REQUEST
-from dito.assistant.language.entities import Amount, Mention
+from dito.assistant.language.entities import Amount, FundingSource, Mention
 from dito.assistant.language.utterance import Utterance, compile_pattern
 from dito.assistant.language.vocabulary import COMMAND_VERB, MONEY_NOUN, is_common_word
 
@@ -37,11 +37,8 @@ AMOUNT = compile_pattern(r"<amount>")
 SECOND_DESTINATION = compile_pattern(
     r"<currency> (?:and|or)(?: to| into)? <currency>|<tab> .*<tab>|<tab> (?:and|or) the"
 )
-# This wording may mean a savings account at the user's bank.
-BANK_SAVINGS_TRANSFER = compile_pattern(
-    r"(?:transfer|transferred|send|wire) .*savings? account|<funding> .*savings?|savings?"
-    r" .*<funding>"
-)
+BANK_SAVINGS_TRANSFER = compile_pattern(r"(?:transfer|transferred|send|wire) .*savings? account")
+SAVINGS = compile_pattern(r"savings?")
 
 
 def is_uncertain(words: Utterance) -> bool:
@@ -52,7 +49,7 @@ def is_uncertain(words: Utterance) -> bool:
     ]
     if words.contains(SECOND_DESTINATION):
         return True
-    if words.contains(BANK_SAVINGS_TRANSFER) and not words.get_entity(Mention):
+    if _may_mean_bank_savings(words):
         return True
     amount = words.get_entity(Amount)
     # A number without a currency may be a time or a count, so nothing near it may be unknown.
@@ -65,6 +62,13 @@ def is_uncertain(words: Utterance) -> bool:
 
 def count_unknown_words(words: Utterance) -> int:
     return sum(token.text.isalpha() and not is_common_word(token.text) for token in words.tokens)
+
+
+def _may_mean_bank_savings(words: Utterance) -> bool:
+    if words.get_entity(Mention) or not words.contains(SAVINGS):
+        return False
+    is_source_unspecified = words.get_entity(FundingSource) == FundingSource("unspecified")
+    return is_source_unspecified or words.contains(BANK_SAVINGS_TRANSFER)
 
 
 def _has_unknown_frame(clause: Utterance) -> bool:

@@ -33,7 +33,8 @@ AUXILIARY = r"(?:will|would|can|could|is|are|wants?|plans?|going|about|to|just|a
 CLAUSE_START = compile_pattern(
     PUNCTUATION,
     r"but|so|because|cause|since(?! <date>| the)|although|though|before(?= i )|then",
-    rf"and(?= (?:{POLITE_START}|now|do not|what|how|(?:he|she|they|i) (?!am |will ))(?!\S))",
+    rf"and(?= (?:{POLITE_START}|now|do not|what|how|it is|(?:he|she|they|i)(?! am | will ))(?!\S))",
+    r"(?<=\w )now(?= (?:please|send|pay|transfer|request) )",
     r"(?:and|that|which|who)(?= (?:has|have|did) not )",
     r"(?<=\w )(?<!if )i(?= (?:also |just |still |now )?(?:want|need|would like|have to|wish"
     r"|must) )",
@@ -52,13 +53,15 @@ INDIRECT_REQUEST = compile_pattern(
     r"(?:is it|would it be) (?:possible|ok|okay) (?:for (?:you|me) )?to|are you able to",
     r"(?:do|would) you mind|do you think you (?:can|could)|if you do not mind",
     r"(?:was |am )?wonder(?:ing)? if (?:you|i) (?:can|could|would)|was hoping",
-    r"what i (?:want|need|would like)(?: to do)? is|almost forgot",
+    r"what i (?:want|need|would like)(?: to do)? is",
     r"not (?:right )?(?:now|yet|today|away|at (?:this|the) (?:time|moment))(?= [^.!])",
     r"(?:be|get|it|money|payment|<amount>) (?:sent|paid|transferred|made|requested|moved)",
     r"(?:you|to|please) sent|amount (?:sent|paid|transferred|requested)|not (?:be )?(?:public"
     r"|private)",
-    r"is there (?:a|any) way (?:to|(?:i|you) (?:can|could))|how (?:do|can) i(?!.* <amount>)",
-    r"(?:was|am) supposed to",
+    r"is there (?:a|any) way (?:to|(?:i|you) (?:can|could))|(?:(?:show|tell) me )?how (?:do i"
+    r"|can i|to)(?!.* <amount>)",
+    r"(?:see|tell me|know) if (?:i|you) (?:can|could)(?!.* <amount>)",
+    r"(?:was|am) supposed to|(?:almost )?(?:forgot|remembered)(?: that)? i had to",
 )
 QUESTION = compile_pattern(
     r"^(?:what|how|why|when|where|who|which|whose)(?! you get a)",

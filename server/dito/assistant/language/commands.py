@@ -51,6 +51,8 @@ CONTRADICTIONS = {
         r"(?:request|requesting|ask for|send me)(?: an?)? transfer(?! request).* to <person>",
         r"request(?:ing)? to (?:make|send|pay|transfer)|request <amount> (?:to )?be .*to <person>",
         r"borrow .*to <person>",
+        r"^(?:please |(?:can|could) you )?(?:send|pay|transfer|give)"
+        r" (?:<person> <amount>(?! request)|<amount> to <person>)",
     ),
 }
 OUTGOING_PAYMENT = compile_pattern(

@@ -3,7 +3,7 @@
 import re
 from enum import Enum, auto
 
-from dito.assistant.language.utterance import Utterance, compile_pattern
+from dito.assistant.language.utterance import Utterance, compile_pattern, join_alternatives
 from dito.assistant.language.vocabulary import PUNCTUATION
 
 
@@ -32,36 +32,36 @@ class Screen(Enum):
 FILLER = compile_pattern(
     PUNCTUATION, r"please|oh|um|uh|hmm|well|actually|just|dito|then|wait|sorry"
 )
-YES = (
-    r"(?:yes|yeah|yep|yup|y|sure|ok|okay|correct|right|exactly|confirm|confirmed|approve|go ahead"
-    r"|(?:do|send|pay|confirm|approve) (?:it|that)(?: now)?|go for it|proceed|(?:that is|sounds"
-    r"|looks) (?:right|good|correct|fine|it)|that one|i confirm|him|her)"
+YES = join_alternatives(
+    r"yes|yeah|yep|yup|y|sure|ok|okay|correct|right|exactly|that one|him|her",
+    r"(?:i )?confirm|confirmed|approve|go ahead|go for it|proceed",
+    r"(?:do|send|pay|confirm|approve) (?:it|that)(?: now)?",
+    r"(?:that is|sounds|looks) (?:right|good|correct|fine|it)",
 )
-CANCELLATION = (
-    r"(?:never mind|cancel|forget|scrap|scratch|stop|abort|undo|nothing|not now|start over"
-    r"|(?:i )?changed my mind|do not(?: bother| do| send| pay)?|leave)"
-    r"(?: about)?(?: it| that| this| everything| the (?:payment|transfer|request|proposal))?"
+NO = join_alternatives(
+    r"no|nope|nah|n|neither|none(?: of them| of those)?",
+    r"(?:that is )?wrong(?: person| one)?|not <person>|someone else",
 )
+CANCEL_VERB = join_alternatives(
+    r"never mind|cancel|forget|scrap|scratch|stop|abort|undo|leave|nothing|not now|start over",
+    r"(?:i )?changed my mind|do not(?: bother| do| send| pay)?",
+)
+CANCEL_OBJECT = r"(?:it|that|this|everything|the (?:payment|transfer|request|proposal))"
+CANCELLATION = rf"{CANCEL_VERB}(?: about)?(?: {CANCEL_OBJECT})?"
 GRATITUDE = r"(?:thanks|thank you|cheers)(?: a lot| so much| very much)?"
+GREETING = join_alternatives(
+    r"(?:hi|hello|hey|yo|good (?:morning|afternoon|evening))(?: there)?|help(?: me)?",
+    r"what (?:else )?can (?:you do|i (?:ask|say|do))(?: for me| you| here)?",
+)
 SIGNAL_RULES: tuple[tuple[re.Pattern[str], Signal], ...] = (
-    (re.compile(rf"(?:(?:no|ok|okay) )*(?:{CANCELLATION} ?)+(?:{GRATITUDE})?"), Signal.CANCEL),
+    (
+        re.compile(rf"(?:(?:no|ok|okay) )*(?:{CANCELLATION} ?){{1,4}}(?:{GRATITUDE})?"),
+        Signal.CANCEL,
+    ),
     (re.compile(rf"(?:(?:great|cool|perfect|ok|okay) )?{GRATITUDE}|(?:good)?bye"), Signal.THANKS),
-    (re.compile(rf"(?:{YES} ?)+(?:{GRATITUDE})?"), Signal.AFFIRM),
-    (
-        re.compile(
-            r"(?:(?:no|nope|nah|n|neither|none(?: of them| of those)?"
-            r"|(?:that is )?wrong(?: person| one)?|not <person>"
-            rf"|someone else)(?: |$))+(?:{GRATITUDE})?"
-        ),
-        Signal.DENY,
-    ),
-    (
-        re.compile(
-            r"(?:hi|hello|hey|yo|good (?:morning|afternoon|evening))(?: there)?|help(?: me)?"
-            r"|what (?:else )?can (?:you do|i (?:ask|say|do))(?: for me| you| here)?"
-        ),
-        Signal.GREETING,
-    ),
+    (re.compile(rf"(?:{YES}(?: |$)){{1,4}}(?:{GRATITUDE})?"), Signal.AFFIRM),
+    (re.compile(rf"(?:{NO}(?: |$)){{1,4}}(?:{GRATITUDE})?"), Signal.DENY),
+    (re.compile(GREETING), Signal.GREETING),
 )
 TRAILING_CANCELLATION = compile_pattern(
     rf"(?:{PUNCTUATION}|actually|no|wait|but) {CANCELLATION}(?: {PUNCTUATION}| thanks| please)*$",
@@ -73,58 +73,41 @@ OPTION_NUMBER = re.compile(
     r"(?: one| option| contact| 1st)?"
 )
 
-SCREEN_RULES: tuple[tuple[re.Pattern[str], Screen], ...] = (
-    (
-        compile_pattern(
-            r"(?:pause|resume|stop|cancel|delete|skip|edit|end|change my)(?: \S+){0,4}"
-            r" (?:recurring|scheduled|schedule|<frequency>|repeating|standing)"
-        ),
-        Screen.RECURRING,
+OWN_BALANCE = r"(?:to|into) my (?:\S+ )?(?:balance|wallet|account)"
+SCREEN_PATTERNS = {
+    Screen.RECURRING: compile_pattern(
+        r"(?:pause|resume|stop|cancel|delete|skip|edit|end|change my)(?: \S+){0,4}"
+        r" (?:recurring|scheduled|schedule|<frequency>|repeating|standing)"
     ),
-    (
-        compile_pattern(
-            r"(?:pay|decline|reject|accept|approve|cancel) (?:the|my|that|his|her|their"
-            r"|<person> 's)"
-            r"(?: \S+)? requests?"
-        ),
-        Screen.REQUESTS,
+    Screen.REQUESTS: compile_pattern(
+        r"(?:pay|decline|reject|accept|approve|cancel)"
+        r" (?:the|my|that|his|her|their|<person> 's)(?: \S+)? requests?"
     ),
-    (
-        compile_pattern(r"(?:add|create|new|save)(?: \S+){0,4} contact|add \S+ to my contacts"),
-        Screen.NEW_CONTACT,
+    Screen.NEW_CONTACT: compile_pattern(
+        r"(?:add|create|new|save)(?: \S+){0,4} contact|add \S+ to my contacts"
     ),
-    (
-        compile_pattern(r"(?:show|open|list|edit|delete|remove|see|are)(?: \S+){0,2} contacts?"),
-        Screen.CONTACTS,
+    Screen.CONTACTS: compile_pattern(
+        r"(?:show|open|list|edit|delete|remove|see|are)(?: \S+){0,2} contacts?"
     ),
-    (
-        compile_pattern(r"(?:create|start|new|open an?|make an?|leave)(?: \S+){0,3} (?:tab|<tab>)"),
-        Screen.TABS,
+    Screen.TABS: compile_pattern(
+        r"(?:create|start|new|open an?|make an?|leave)(?: \S+){0,3} (?:tab|<tab>)"
     ),
-    (
-        compile_pattern(r"(?:what (?:is|are) (?:the|your)|is there a|any) fees?|it cost to"),
-        Screen.FEES,
+    Screen.FEES: compile_pattern(
+        r"(?:what (?:is|are) (?:the|your)|is there a|any) fees?|it cost to"
     ),
-    (compile_pattern(r"scan|qr|pay in brazil|set up pix"), Screen.PIX),
-    (compile_pattern(r"savings terms|(?:open|eligible for) savings"), Screen.SAVINGS),
-    (
-        compile_pattern(
-            r"(?:add|deposit|load)(?: some| more)? (?:funds|money|cash|<amount>)"
-            r"(?=$| [.?!]| please| from| with| using| (?:to|into) my (?:\S+ )?(?:balance|wallet"
-            r"|account))",
-            r"top up(?! (?:my )?savings)|fund my",
-        ),
-        Screen.ADD_FUNDS,
+    Screen.PIX: compile_pattern(r"scan|qr|pay in brazil|set up pix"),
+    Screen.SAVINGS: compile_pattern(r"savings terms|(?:open|eligible for) savings"),
+    Screen.ADD_FUNDS: compile_pattern(
+        r"(?:add|deposit|load)(?: some| more)? (?:funds|money|cash|<amount>)"
+        rf"(?=$| [.?!]| please| from| with| using| {OWN_BALANCE})",
+        r"top up(?! (?:my )?savings)|fund my",
     ),
-    (compile_pattern(r"(?:withdraw|cash out)(?!.* savings?(?!\S))"), Screen.WITHDRAW),
-    (
-        compile_pattern(
-            r"(?:sign|log)(?: me)? out|display currency|notifications?|settings|profile|my handle",
-            r"(?:delete|close|erase) my (?:account|data)|(?:add|link|remove)(?: \S+){1,2} card",
-        ),
-        Screen.PROFILE,
+    Screen.WITHDRAW: compile_pattern(r"(?:withdraw|cash out)(?!.* savings?(?!\S))"),
+    Screen.PROFILE: compile_pattern(
+        r"(?:sign|log)(?: me)? out|display currency|notifications?|settings|profile|my handle",
+        r"(?:delete|close|erase) my (?:account|data)|(?:add|link|remove)(?: \S+){1,2} card",
     ),
-)
+}
 
 
 def classify_signal(words: Utterance) -> Signal | None:
@@ -135,7 +118,9 @@ def classify_signal(words: Utterance) -> Signal | None:
 
 
 def classify_screen(words: Utterance) -> Screen | None:
-    return next((screen for pattern, screen in SCREEN_RULES if words.contains(pattern)), None)
+    return next(
+        (screen for screen, pattern in SCREEN_PATTERNS.items() if words.contains(pattern)), None
+    )
 
 
 def parse_option_index(words: Utterance, *, allows_cardinal: bool) -> int | None:
@@ -145,9 +130,7 @@ def parse_option_index(words: Utterance, *, allows_cardinal: bool) -> int | None
         return None
     if match["last"]:
         return -1
-    is_cardinal = (match.group().endswith("one") and not match["number"]) or (
-        match["number"] and not match["suffix"]
-    )
+    is_cardinal = not match["suffix"] if match["number"] else match.group().endswith("one")
     if (is_cardinal and not allows_cardinal) or match["number"] == "0":
         return None
     return int(match["number"] or 1) - 1

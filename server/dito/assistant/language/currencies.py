@@ -11,7 +11,7 @@ from babel.numbers import get_currency_name, get_currency_symbol, get_territory_
 
 from dito.assistant.language.entities import Amount, Currency
 from dito.assistant.language.normalize import normalize_text
-from dito.assistant.language.utterance import Utterance, compile_pattern
+from dito.assistant.language.utterance import Utterance, compile_pattern, join_alternatives
 
 DOLLAR = Currency("USD", is_generic=True)
 DOLLAR_CODES = ("USD", "CAD", "AUD")
@@ -38,10 +38,13 @@ COLLOQUIAL_NAMES = {
 HOMOGRAPHS = {"all", "bob", "cup", "gel", "mad", "mop", "pen", "ron", "sos", "top", "try", "bam"}
 HOMOGRAPHS |= {"cop", "rub", "gold", "marks", "won", "lei", "kina", "tala", "som", "rand", "dong"}
 SUBUNITS = {
-    **dict.fromkeys(("cent", "cents", "c", "¢"), DOLLAR),
+    **dict.fromkeys(("cent", "cents", "c", "¢", "pennies"), DOLLAR),
     **dict.fromkeys(("pence", "penny", "p"), Currency("GBP")),
     **dict.fromkeys(("centavo", "centavos"), Currency("BRL")),
     **dict.fromkeys(("euro cent", "euro cents"), Currency("EUR")),
+    "us cents": Currency("USD"),
+    "canadian cents": Currency("CAD"),
+    "australian cents": Currency("AUD"),
 }
 
 
@@ -62,15 +65,15 @@ def _build_tables() -> tuple[dict[str, Currency], dict[str, Currency]]:
     return {name: names[name] for name in names if name and name not in HOMOGRAPHS}, countries
 
 
-def _join_alternatives(names: list[str]) -> str:
-    return f"(?:{'|'.join(re.escape(name) for name in sorted(names, key=len, reverse=True))})"
+def _build_name_pattern(names: list[str]) -> str:
+    return join_alternatives(*map(re.escape, sorted(names, key=len, reverse=True)))
 
 
 CURRENCIES_BY_NAME, CURRENCIES_BY_COUNTRY = _build_tables()
-UNIT = _join_alternatives(list(CURRENCIES_BY_NAME))
-SUBUNIT = _join_alternatives(list(SUBUNITS))
+UNIT = _build_name_pattern(list(CURRENCIES_BY_NAME))
+SUBUNIT = _build_name_pattern(list(SUBUNITS))
 # Only symbols and codes come before a number: "$5" and "CHF 5", but not "dollars 5".
-PREFIX = _join_alternatives(
+PREFIX = _build_name_pattern(
     [
         name
         for name, currency in CURRENCIES_BY_NAME.items()
@@ -78,7 +81,7 @@ PREFIX = _join_alternatives(
     ]
 )
 UNIT_PATTERN = compile_pattern(UNIT)
-COUNTRY_PATTERN = compile_pattern(_join_alternatives(list(CURRENCIES_BY_COUNTRY)))
+COUNTRY_PATTERN = compile_pattern(_build_name_pattern(list(CURRENCIES_BY_COUNTRY)))
 
 
 def tag_currencies(utterance: Utterance) -> Utterance:

@@ -126,4 +126,4 @@ class FundingSource(Entity):
     """A phrase such as "from my visa". Payments always come from a wallet balance."""
 
     tag = "<funding>"
-    kind: Literal["wallet", "savings", "external"]
+    kind: Literal["wallet", "savings", "external", "unspecified"]

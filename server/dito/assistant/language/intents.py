@@ -43,7 +43,7 @@ OWN_SAVINGS = (
     r"(?:(?:my|our)(?: dito)? savings?(?: account| balance| pot)?|(?:the )?savings(?! account))"
 )
 DETERMINERS = r"(?: in| all| of| my| some| from| to| into| for)*"
-FIRST_PERSON = r"(?:^|help me |i (?:(?:would|also|want|need|like|wish|have|am|will|to) )*)"
+FIRST_PERSON = r"(?:^|help me |i (?:(?:would|also|want|need|like|wish|have) )+to )"
 # In "pay her request" and "on request", the request is not the user's.
 OWN_REQUEST = r"(?<!'s )(?<!his )(?<!her )(?<!their )(?<!pay )(?<!per )(?<!on )request(?:ing)?"
 
@@ -125,7 +125,8 @@ IMPLIED_SEND = compile_pattern(
     r"^(?:an? )?(?:\S+ )?(?:payment|transfer)$|transferring|to transfer",
     r"(?:<amount>|money) (?:sent|transferred|paid)|be (?:sent|transferred)|(?:you|to) sent",
     r"^<amount>(?: <note>)? to <person>",
-    r"(?:make|do|send) (?:\S+ )?(?:payments|transfers|deposit|remittance)",
+    r"(?:make|do|send) (?:\S+ )?(?:payments|transfers|deposit|remittance|wire)",
+    r"i (?:need|want|have|would like) to make$",
     r"(?:a|another|money|funds?|bank) (?:payment|transfer)|(?:to|help) pay",
     rf"(?:get|put|place|add|shift|credit|have){GAP} {MONEY}{GAP} (?:to|in|into) {SOMEONE}",
 )

@@ -6,11 +6,12 @@ from dataclasses import replace
 from dito.assistant.language.currencies import CURRENCIES_BY_NAME
 from dito.assistant.language.entities import Person, PixTarget, TabName
 from dito.assistant.language.names import NameIndex
-from dito.assistant.language.utterance import Span, Utterance, compile_pattern
+from dito.assistant.language.utterance import Span, Utterance, compile_pattern, join_alternatives
 from dito.assistant.language.vocabulary import (
     CLAUSE_END,
     COMMON_WORDS,
     MONEY_NOUN,
+    NAME_HOMOGRAPHS,
     RELATION,
     SEND_VERB,
     TITLE,
@@ -21,57 +22,63 @@ from dito.assistant.language.vocabulary import (
 MAX_NAME_WORD_COUNT = 8
 PERSON_VERB = rf"(?:{SEND_VERB}|ask|request|charge|bill|invoice|remind|owe|paid|sent|pix)"
 # A name that is also a common word ("Will", "Bill", "May") counts only in these contexts.
-NAME_CONTEXT_BEFORE = re.compile(
-    rf"(?:^| )(?:{PERSON_VERB}|to|from|with|have|did|does|has|<person> (?:and|,))$"
+NAME_CONTEXT_BEFORE = compile_pattern(
+    rf"(?:{PERSON_VERB}|to|from|with|have|did|does|has|named|{TITLE}|{RELATION})$",
+    r"<person> (?:and|,)$",
 )
 NAME_CONTEXT_AFTER = re.compile(r"(?:owes|paid|sent|'s)(?: |$)")
-NOT_NAME_CONTEXT = re.compile(r"(?:^| )(?:want|need|like|have|going|wish|how|able) to$")
+STANDALONE_NAME = re.compile(r"[.,]|please(?: \.)?$")
+NOT_NAME_CONTEXT = compile_pattern(r"(?:want|need|like|have|wish|how|able) to$")
 # Words that are part of the grammar wherever they stand, whatever the contacts are called.
 RESERVED_WORDS = {"me", "my", "i", "you", "it", "a", "the", "to", "from", "for", "money", "savings"}
 
-ADDRESS = r"(?:\S*@\S+)"
-PIX_KEY = (
-    r"(?:[0-9a-f]{8}-[0-9a-f-]{27}|\d{3}\.\d{3}\.\d{3}-\d\d|\w\w\.\w{3}\.\w{3}/\w{4}-\d\d"
-    r"|[+(][\d()-]{10,}|\d{7}-\d{4}|\d{11,14})"
-)
-ADDRESS_PATTERN = compile_pattern(ADDRESS)
-PIX_KEY_PATTERN = compile_pattern(PIX_KEY)
+ADDRESS_PATTERN = compile_pattern(r"\S*@\S+")
 PIX_EMAIL_PATTERN = compile_pattern(r"\S+@\S+")
-TAB_PATTERN = compile_pattern(
-    r"(?:to|in|on|into|for|from|with|of|up|settle|is|show|open|check|about|^)(?: ?(?:the|my"
-    r"|our))? ?"
-    r"(?<!\S)(?P<value>(?P<name>(?:(?!(?:to|in|on|into|for|the|my|our|a|up|new) )[^\s<,]+ ){1,5})"
-    r"(?:tab|group))"
+PIX_KEY_PATTERN = compile_pattern(
+    r"[0-9a-f]{8}-[0-9a-f-]{27}",  # random key
+    r"\d{3}\.\d{3}\.\d{3}-\d\d",  # CPF
+    r"\w\w\.\w{3}\.\w{3}/\w{4}-\d\d",  # CNPJ
+    r"[+(][\d()-]{10,}|\d{7}-\d{4}",  # phone
+    r"\d{11,14}",  # any of these, unformatted
 )
+
+TAB_WORD = r"(?!(?:to|in|on|into|for|the|my|our|a|up|new) )[^\s<,]+"
+TAB_PATTERN = compile_pattern(
+    r"(?:^|(?:to|in|on|into|for|from|with|of|up|settle|is|show|open|check|about) )"
+    rf"(?:(?:the|my|our) )?(?P<value>(?P<name>(?:{TAB_WORD} ){{1,5}})(?:tab|group))"
+)
+# Where a tab's name counts without the word "tab".
 TAB_CONTEXT_BEFORE = re.compile(
     r"(?:^|settle(?: up)?(?: in| on| for)?|(?:add|put|log|split|owes?|owed) .*(?:to|in|on|into))"
     r"(?: ?(?:the|my|our))?$"
 )
+
 NAME_WORD = rf"(?:(?!(?:{TITLE}|{RELATION}) ){WORD})"
+NAME_PREFIX = rf"(?:(?:my|the|our) )?(?:(?:{TITLE}|{RELATION}) (?=[^\W\d]))?"
+# What comes before and after a name of up to three words.
+NAME_FRAMES = (
+    (rf"(?:{SEND_VERB}|ask|request|charge|bill|invoice|owe)(?: back)? ", r"(?= <amount>)"),
+    (r"(?:pay|ask|reimburse|repay|have|get|tell) ", r"(?= for | back| to | send| pay)"),
+    (r"(?:pay|reimburse|repay|owe)(?: back)? ", CLAUSE_END),
+    (r"(?:<amount> (?:and|,)|send|pay|ask) ", r"(?=(?: <person>)? <amount>)"),
+    (rf"{SEND_VERB} ", rf"(?= (?:some |a )?{MONEY_NOUN})"),
+    (r"(?:^|did |does |has |[.,] )", r"(?= (?:owes?|pay me|paid me|send me|sent me)(?!\S))"),
+)
 UNKNOWN_NAME_PATTERNS = tuple(
-    compile_pattern(
-        rf"{before}(?:(?:my|the|our) )?(?:(?:{TITLE}|{RELATION}) )?"
-        rf"(?P<value>{WORD}(?: {NAME_WORD}){{0,2}}){after}"
-    )
-    for before, after in (
-        (rf"(?:{SEND_VERB}|ask|request|charge|bill|invoice|owe)(?: back)? ", r"(?= <amount>)"),
-        (
-            r"(?:pay|ask|reimburse|repay|have|get|tell)(?: back)? ",
-            r"(?= for | back| to | send| pay)",
-        ),
-        (r"(?:pay|reimburse|repay|owe)(?: back)? ", CLAUSE_END),
-        (r"(?:<amount> (?:and|,)|send|pay|ask) ", r"(?=(?: <person>)? <amount>)"),
-        (rf"{SEND_VERB} ", rf"(?= (?:some |a )?{MONEY_NOUN})"),
-        (r"(?:^|did |does |has |[.,] )", r"(?= (?:owes?|pay me|paid me|send me|sent me)(?!\S))"),
-    )
+    compile_pattern(rf"{before}{NAME_PREFIX}(?P<value>{WORD}(?: {NAME_WORD}){{0,2}}){after}")
+    for before, after in NAME_FRAMES
 )
-UNKNOWN_NAME_START = compile_pattern(
-    rf"(?:(?:<amount>|<note>|<currency>|{MONEY_NOUN}|{SEND_VERB}|it|request|going|goes|sent|split"
-    rf"|settle|up|actually|no|^)(?: over| back)? ?(?<!\S)(?:to|from|with|between)"
-    r"|<person>(?: ,)? (?:and|or|,)(?! \S+ (?:it|the|my|this|that|<funding>)(?!\S))|(?:name"
-    r"|recipient|contact|receiver) is|named|me(?: ,)? and)"
-    rf" (?:(?:my|the|our) )?(?:(?:{TITLE}|{RELATION}) (?=[^\W\d]))?(?P<value>{WORD})"
+BEFORE_PREPOSITION = join_alternatives(
+    rf"<amount>|<note>|<currency>|{MONEY_NOUN}|{SEND_VERB}",
+    r"it|request|going|goes|sent|split|settle|up|actually|no",
 )
+NAME_INTRODUCTION = join_alternatives(
+    rf"(?:^|{BEFORE_PREPOSITION}(?: over| back)? )(?:to|from|with|between)",
+    # The lookahead excludes the verb of "to Ana and mark it private".
+    r"<person>(?: ,)? (?:and|or|,)(?! \S+ (?:it|the|my|this|that|<funding>)(?!\S))",
+    r"(?:name|recipient|contact|receiver) is|named|me(?: ,)? and",
+)
+UNKNOWN_NAME_START = compile_pattern(rf"{NAME_INTRODUCTION} {NAME_PREFIX}(?P<value>{WORD})")
 QUALIFIED_PERSON = compile_pattern(
     rf"(?:(?:my|our|the) )?(?:(?:{TITLE}|{RELATION}|dear|good|best|contact|named|called) )+"
     r"(?:, )?<person>|(?:my|our) <person>"
@@ -83,6 +90,7 @@ RELATIVE_OF_PERSON = compile_pattern(
     r"(?:other|another|different|(?:everyone|everybody|anyone|all) (?:but|except)) <person>",
 )
 RELATION_PATTERN = re.compile(RELATION)
+LOWER_CASE_NON_NAMES = {"will", "may", "bill", "hope"}
 GENERIC_RELATIONS = {"friend", "pal", "buddy", "mate", "relative"}
 
 
@@ -147,7 +155,8 @@ def tag_unknown_people(utterance: Utterance, *, contacts: NameIndex) -> Utteranc
 def create_unknown_person(words: Utterance, *, contacts: NameIndex) -> Person | None:
     """Return `words` as a near miss or an unknown person, or None if they are ordinary words."""
     texts = [token.text for token in words.tokens]
-    if not texts or not all(_is_possible_name(text) for text in texts):
+    is_name = all(_is_possible_name(text) or text in NAME_HOMOGRAPHS for text in texts)
+    if not texts or not is_name or words.get_source_text() in LOWER_CASE_NON_NAMES:
         return None
     return Person(words.get_source_text().removesuffix("'s"), contacts.find_similar(texts))
 
@@ -170,11 +179,25 @@ def _is_name_in_context(utterance: Utterance, index: int) -> bool:
     before, after = utterance.get_slice(0, index).text, utterance.get_slice(index + 1).text
     if word in CURRENCIES_BY_NAME and before[-1:].isdigit():
         return False
-    if word not in COMMON_WORDS or len(utterance.tokens) == 1:
-        return word not in RESERVED_WORDS
-    if word in RESERVED_WORDS or NOT_NAME_CONTEXT.search(before):
+    if word in RESERVED_WORDS:
         return False
-    return bool(NAME_CONTEXT_BEFORE.search(before) or NAME_CONTEXT_AFTER.match(after))
+    if len(utterance.tokens) == 1 or not (word in COMMON_WORDS or word in NAME_HOMOGRAPHS):
+        return True
+    if word in NAME_HOMOGRAPHS and _is_capitalized_mid_sentence(utterance, index):
+        return True
+    if NOT_NAME_CONTEXT.search(before):
+        return False
+    is_standalone = word in NAME_HOMOGRAPHS and index == 0 and STANDALONE_NAME.match(after)
+    return bool(
+        is_standalone or NAME_CONTEXT_BEFORE.search(before) or NAME_CONTEXT_AFTER.match(after)
+    )
+
+
+def _is_capitalized_mid_sentence(utterance: Utterance, index: int) -> bool:
+    is_sentence_start = index == 0 or utterance.tokens[index - 1].text in (".", "?", "!", ",")
+    return (
+        not is_sentence_start and utterance.get_slice(index, index + 1).get_source_text().istitle()
+    )
 
 
 def _parse_pix_key(span: Span) -> PixTarget:

@@ -24,6 +24,7 @@ TOKEN_PATTERN = re.compile(
     | \d{3}\.\d{3}\.\d{3}-\d\d                                 # CPF
     | \w\w\.\w{3}\.\w{3}/\w{4}-\d\d                            # CNPJ
     | (?:\+\d\d[ ]?\(?\d\d\)?|\(\d\d\)|\b\d\d(?=[ ]9\d{4}-))[ ]?\d{4,5}[ -]?\d{4}\b  # phone
+    | \bu\.s\.
     | \d{4}-\d\d-\d\d | \d{1,2}/\d{1,2}(?:/\d{2,4})? | \d{1,2}:\d\d
     | \d+(?:st|nd|rd|th)\b
     | \d+(?:[.,]\d+)* | (?<![\w.])\.\d+
@@ -56,6 +57,7 @@ EXPANSIONS = {
     "nevermind": "never mind",
     "nvm": "never mind",
     "someones": "someone 's",
+    "u.s.": "us",
     "u": "you",
     "ur": "your",
     "acct": "account",
@@ -89,7 +91,7 @@ CORRECTABLE_WORDS = (
 )
 MIN_CORRECTABLE_LENGTH = 5
 # Alone, these are a pronoun or a multiplier. The amount stage reads them in context.
-CONTEXTUAL_NUMBER_WORDS = {"one", "hundred", "thousand", "million", "o", "oh"}
+CONTEXTUAL_NUMBER_WORDS = {"one", "hundred", "thousand", "million", "billion", "o", "oh"}
 
 
 def normalize_text(source: str, *, name_words: Container[str] = ()) -> Utterance:

@@ -22,8 +22,8 @@ VALUE = r"(?:<amount>|<person>|<currency>|<frequency>|<date>|<tab>)"
 REJECTED_VALUE = compile_pattern(
     rf"(?<=> )(?:, |and |but )?(?:not|instead of|rather than)(?: to| from| in)? {VALUE}",
     rf"(?:not|instead of|rather than)(?: to| from| in)? {VALUE}(?= (?:,|but) )",
-    rf"(?:(?<=change it )|(?<=amount ))from {VALUE}(?= to )|(?<=change ){VALUE}(?= to (?:<amount>"
-    rf"|<person>){CLAUSE_END})",
+    rf"(?:(?<=change it )|(?<=amount ))from {VALUE}(?= to )",
+    rf"(?<=change ){VALUE}(?= to (?:<amount>|<person>){CLAUSE_END})",
 )
 INQUIRY = compile_pattern(
     r"what|how|when|^who|which|did|check(?! card)|(?<!i )see|show|tell me|know|list|view|look|find",

@@ -1,23 +1,33 @@
 """Tag notes and funding phrases, so that their words are not read as instructions."""
 
 from dito.assistant.language.entities import FundingSource, Note, PartySize
-from dito.assistant.language.utterance import Span, Utterance, compile_pattern
-from dito.assistant.language.vocabulary import MONEY_NOUN, PUNCTUATION, SEND_VERB, WORD
-
-CARD = (
-    r"(?:visa|amex|american express|master ?card|jcb|union ?pay|discover|diners(?: club)?"
-    r"|(?:debit|credit|check|bank|atm)(?: card)?|card)"
+from dito.assistant.language.utterance import Span, Utterance, compile_pattern, join_alternatives
+from dito.assistant.language.vocabulary import (
+    COMMAND_VERB,
+    MONEY_NOUN,
+    PUNCTUATION,
+    RELATION,
+    TITLE,
+    WORD,
 )
-ACCOUNT = rf"(?:checking|chequing|savings?|current(?= account)|{CARD})"
-WALLET = (
-    r"(?:(?:in )?app(?: balance| cash| money| funds)?|(?:money|cash) in(?: the)? app|balance"
-    r"|wallet)"
+
+CARD = join_alternatives(
+    r"visa|amex|american express|master ?card|jcb|union ?pay|discover|diners(?: club)?",
+    r"(?:debit|credit|check|bank|atm)(?: card)?|card",
+)
+ACCOUNT = rf"(?:checkings?|chequing|savings?|current(?= account)|{CARD})"
+WALLET = join_alternatives(
+    r"(?:in )?app(?: balance| cash| money| funds)?",
+    r"(?:money|cash) in(?: the)? app|(?:dito )?(?:balance|wallet)",
+)
+FUNDING_SOURCE = join_alternatives(
+    rf"(?P<external>{ACCOUNT})(?: account| card)?",
+    rf"(?P<wallet>{WALLET})(?: account)?",
+    r"(?P<unspecified>account)",
 )
 FUNDING_PATTERN = compile_pattern(
     r"(?:(?:sent|paid|taken|funded) )?(?:from|out of|using|use|via|with|through|by)"
-    r"(?: (?:my|the|our|that|this|a))?(?: own)?"
-    rf" (?:(?P<external>{ACCOUNT})(?: (?:account|card))?|(?P<wallet>{WALLET}(?: account)?"
-    r"|account))",
+    rf"(?: my| the| our| that| this| a)?(?: own)? {FUNDING_SOURCE}",
     rf"(?:from|out of|using|use|with) my(?: {WORD}){{1,2}}? (?:account|card)",
 )
 PARTY_SIZE = compile_pattern(
@@ -25,32 +35,35 @@ PARTY_SIZE = compile_pattern(
     r"(?:between|among) (?:the )?(?P<people>\d\d?) (?:of us|people)",
 )
 
-NOTE_END = (
-    rf"(?:{PUNCTUATION}|<amount>|<tab>|<funding>|<duration>|<unread_date>|<pix>|<party>|<note>"
-    r"|please|thanks|thank|now|asap|instead|actually|but|so|because|then|each|if|when|until"
-    r"|starting"
-    r"|(?:to|from|with|between|among|into|in|on)(?: the| my| our)?"
-    r" (?:<person>|<tab>|<currency>|<pix>|<date>|savings|me|him|her|them)"
-    rf"|(?:for|of) <amount>|(?:and|or|plus) (?:<amount>|<person>|{SEND_VERB}|request|ask|split"
-    r"|convert|exchange|buy|add|put|settle|make|use|i|it|also|then|can)|split)(?!\S)"
+NOTE_END = join_alternatives(
+    rf"{PUNCTUATION}|<amount>|<tab>|<funding>|<duration>|<unread_date>|<pix>|<party>|<note>",
+    r"please|thanks|thank|now|asap|instead|actually|each|split",
+    r"but|so|because|then|if|when|until|starting|i (?:want|need|would)",
+    r"(?:to|from|with|between|among|into|in|on)(?: the| my| our)?"
+    r" (?:<person>|<tab>|<currency>|<pix>|<date>|savings|me|him|her|them)",
+    r"(?:for|of) <amount>",
+    rf"(?:and|or|plus) (?:<amount>|<person>|{COMMAND_VERB}|use|i|it|also|then|can)",
 )
-NOT_A_NOTE = (
-    r"(?:me|us|you|him|her|them|it|now|sure|something|someone|somebody|that|this|all|your|is"
-    r"|making|sending|requesting"
-    rf"|<currency>|<person>(?! 's)|<frequency>$|{NOTE_END}|exactly|about|just|only"
-    rf"|(?:an?|the|some|this|my)(?: \S+)? (?:{MONEY_NOUN}|total|request|help|friend|<amount>)"
-    rf"|{MONEY_NOUN}|(?:his|her|their|my) (?:{ACCOUNT}|account))(?!\S)"
-)
-NOT_A_SPLIT_OBJECT = (
-    rf"(?:it|this|that|the|a|an|my|for|up|in|half|evenly|equally|last|expense|{MONEY_NOUN})(?!\S)"
+# What follows "for" when it is not a purpose, as in "for me" and "for a total of 20".
+NOT_A_PURPOSE = join_alternatives(
+    NOTE_END,
+    r"me|us|you|him|her|them|it|that|this|all|your|something|someone|somebody",
+    r"is|sure|exactly|about|just|only|making|sending|requesting|<currency>|<frequency>$",
+    rf"(?:(?:my|the|a) )?(?:(?:{RELATION}|{TITLE}|contact|named) )*<person>(?! 's)",
+    rf"(?:an?|the|some|this|my)(?: \S+)? (?:{MONEY_NOUN}|total|request|help|friend|<amount>)",
+    rf"{MONEY_NOUN}|(?:his|her|their|my) (?:{ACCOUNT}|account)",
 )
 PURPOSE_NOTE = compile_pattern(
-    rf"(?:for|towards?) (?!{NOT_A_NOTE})"
-    rf"(?P<text>\S+(?: (?!{NOTE_END}|<frequency>|<date>)\S+)*)"
+    rf"(?<!thanks )(?<!thank you )(?:for|towards?) (?!{NOT_A_PURPOSE}(?!\S))"
+    rf"(?P<text>\S+(?: (?!(?:{NOTE_END}|<frequency>|<date>)(?!\S))\S+)*)"
+)
+OBJECT_WORD = (
+    rf"(?!(?:it|this|that|the|an?|my|for|up|in|half|evenly|equally|last|expense|{MONEY_NOUN})"
+    rf" ){WORD}"
 )
 SPLIT_OBJECT_NOTE = compile_pattern(
     r"(?:split|add|share|log) (?:(?:the|an?|our|my) )?(?:<amount> )?"
-    rf"(?P<value>(?:(?!{NOT_A_SPLIT_OBJECT}){WORD} ){{0,2}}(?!{NOT_A_SPLIT_OBJECT}){WORD})"
+    rf"(?P<value>{OBJECT_WORD}(?: {OBJECT_WORD}){{0,2}})"
     r"(?= (?:with|between|among|of <amount>|to(?: the| our| my)? <tab>)(?!\S))"
 )
 LABELLED_NOTE = compile_pattern(
@@ -86,6 +99,8 @@ def _create_note(span: Span, group: str) -> Note:
 def _parse_funding_source(span: Span) -> FundingSource:
     if span["wallet"]:
         return FundingSource("wallet")
+    if span["unspecified"]:
+        return FundingSource("unspecified")
     return FundingSource("savings" if span["external"].startswith("saving") else "external")
 
 

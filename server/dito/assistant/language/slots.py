@@ -71,7 +71,8 @@ END_DATE = compile_pattern(
 DEFERRAL = compile_pattern(
     r"(?<!maybe )later(?! \.)|at <quantity>|\d\d?:\d\d|at (?:noon|midnight)",
     r"(?:on|by|before|after) (?:payday|christmas|(?:his|her|their|my) birthday)",
-    r"(?:when|once|after|as soon as|if|unless) (?:he|she|they|<person>|my|it|i (?:get|am|have))",
+    r"(?:when|once|after|as soon as|if|unless) (?:he|she|they|<person>|my|it|i (?:get|am|have"
+    r"|receive))",
 )
 DATE_ANSWER = compile_pattern(r"<date>|<duration>|now")
 IMMEDIACY = compile_pattern(r"now|right away|immediately|just once|only once|one time|one off")
@@ -84,7 +85,11 @@ BETWEEN = compile_pattern(r"between|among")
 COMPANION = compile_pattern(r"(?<=<note> )with <person>(?: (?:and|,) <person>)*")
 PRIMARY_PERSON = compile_pattern(r"(?:to|from|pay|send|ask|owe) <person>|<person> owes")
 SAVINGS_ACCOUNT = compile_pattern(r"savings? (?:account|balance|pot)")
-OTHER_ACCOUNT = compile_pattern(r"accounts?|checking|bank|card|between|other")
+OTHER_ACCOUNT = compile_pattern(
+    r"accounts?|checkings?|bank|card|between|other",
+    r"(?:from|out of)(?! (?:my )?<currency>)",
+    r"(?:to|into) (?:my|the) (?!savings?|balance|wallet|dito|<currency>)\S+",
+)
 
 
 def extract_slots(words: Utterance, *, today: date) -> Slots:

@@ -26,9 +26,13 @@ class Token:
     entity: Entity | None = None
 
 
+def join_alternatives(*alternatives: str) -> str:
+    return f"(?:{'|'.join(alternatives)})"
+
+
 def compile_pattern(*alternatives: str) -> re.Pattern[str]:
     """Compile a pattern that matches whole tokens only."""
-    return re.compile(rf"(?<!\S)(?:{'|'.join(alternatives)})(?!\S)")
+    return re.compile(rf"(?<!\S){join_alternatives(*alternatives)}(?!\S)")
 
 
 class Utterance:

@@ -4,6 +4,9 @@ from pathlib import Path
 
 # A word in this set is a name only where a recipient is expected, and is never a misspelling.
 COMMON_WORDS = frozenset(Path(__file__).with_name("common_words.txt").read_text().split())
+NAME_HOMOGRAPHS = frozenset(
+    ("will", "bill", "may", "mark", "max", "hope", "grant", "chase", "chip")
+)
 INFLECTION_SUFFIXES = ("s", "ed", "ing", "ly")
 # Shorter stems would make "Ted" and "Manly" look like inflections.
 MIN_STEM_LENGTH = 4

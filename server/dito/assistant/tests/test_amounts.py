@@ -34,6 +34,8 @@ from dito.assistant.tests.conversation import describe, get_labels, interpret
         ("5000 yen", "5000 JPY"),
         ("$50 CAD", "5000 CAD"),
         ("20 Australian dollars", "2000 AUD"),
+        ("20 Canadian cents", "20 CAD"),
+        ("5 U.S. dollars", "500 USD"),
         ("30 quid", "3000 GBP"),
         ("a hundrd and fifty dollars", "15000 USD"),
         ("twnty five dollars", "2500 USD"),
@@ -50,6 +52,7 @@ def test_amount_is_read_whole(text, expected):
         *("20 x 3", "20 + 5", "half of 50", "50%", "two and a half thousand", "a couple hundred"),
         *("12 dollars 5", "for hundred dollars", "2 pizzas", "¥50.5", "€20 CAD", "9" * 40),
         *("20 dollars and 30 euros", "50 dollars in euros", "his share of $80", "up to 50"),
+        *("$2 billion", "$2 dozen", "20 Swiss cents"),
     ],
 )
 def test_amount_without_one_exact_reading_is_asked_for(text):

@@ -71,6 +71,7 @@ def test_payment_request_without_values_is_a_request():
         ("pix 25 reais to ana@example.com", "pix 2500 BRL"),
         ("pix 25 to +55 11 91234-5678", "pix 2500 BRL"),
         ("move 50 into savings", "savings_in 5000 USD"),
+        ("move 50 from my balance to savings", "savings_in 5000 USD"),
         ("take 20 out of savings", "savings_out 2000 USD"),
         ("send Sam 20 from my savings", "send 2000 USD Sam"),
     ],
@@ -142,7 +143,12 @@ def test_sentence_that_is_not_an_instruction_prepares_nothing(text):
 
 
 @pytest.mark.parametrize(
-    "text", ["move 100 from checking to savings", "take 50 out of savings to my Chase account"]
+    "text",
+    [
+        "move 100 from checking to savings",
+        "put 5 from my personal one in savings",
+        "take 50 out of savings to my Chase account",
+    ],
 )
 def test_savings_move_with_an_outside_account_is_declined(text):
     assert interpret(text) == replies.OTHER_ACCOUNT
@@ -166,7 +172,13 @@ def test_checked_command_is_prepared_after_yes():
 
 
 @pytest.mark.parametrize(
-    "text", ["transfer 50 from Sam", "Sam 50", "I'd like to request a transfer of $50 to Sam"]
+    "text",
+    [
+        "transfer 50 from Sam",
+        "Sam 50",
+        "send Sam 50 and ask him for a receipt",
+        "I'd like to request a transfer of $50 to Sam",
+    ],
 )
 def test_unclear_direction_is_asked_for(text):
     assert get_labels(interpret(text)) == ["Send", "Request"]

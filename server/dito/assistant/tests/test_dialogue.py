@@ -117,6 +117,11 @@ def test_request_keeps_its_direction_when_an_answer_says_make_it():
     assert describe(outcome) == "request 2000 USD Sam"
 
 
+@pytest.mark.parametrize("answer", ["It was 20.", "How does $20 sound?", "he borrowed 20"])
+def test_indirect_answer_gives_the_amount(answer):
+    assert describe(interpret("request money from Sam", answer)) == "request 2000 USD Sam"
+
+
 def test_question_does_not_end_the_draft():
     outcome = interpret("send Sam money", "what's my balance?", "20")
 

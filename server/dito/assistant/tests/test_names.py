@@ -29,6 +29,16 @@ def test_contact_named_after_a_month_is_not_a_date():
     assert describe(interpret("request 20 from June")) == "request 2000 USD June Carter"
 
 
+def test_contact_whose_name_is_a_verb_is_not_found_in_the_verb():
+    outcome = interpret("send Sam 20", "mark it as lunch", contacts=("Sam", "Mark"))
+
+    assert "Mark" not in str(describe(outcome))
+
+
+def test_unknown_name_that_is_a_common_word_is_not_dropped():
+    assert get_labels(interpret("send $20 to Sam and Bill")) == ["Sam", "Bill"]
+
+
 def test_two_matching_contacts_are_offered():
     assert get_labels(interpret("pay Alex 10", contacts=TWO_ALEXES)) == list(TWO_ALEXES)
 

@@ -49,8 +49,9 @@ def test_timing_that_cannot_be_honoured_is_asked_about(text):
     assert interpret(text).pending_slot is SlotName.SCHEDULE
 
 
-def test_deferred_send_can_be_prepared_for_now():
-    assert describe(interpret("send Mom 100 tomorrow", "yes")) == "send 10000 USD Mom"
+@pytest.mark.parametrize("timing", ["tomorrow", "when I get paid", "once I have the money"])
+def test_deferred_send_can_be_prepared_for_now(timing):
+    assert describe(interpret(f"send Mom 100 {timing}", "yes")) == "send 10000 USD Mom"
 
 
 def test_open_send_can_be_made_recurring():
