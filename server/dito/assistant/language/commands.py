@@ -6,7 +6,13 @@ from datetime import date
 from dito.assistant.language.certainty import count_unknown_words, is_uncertain
 from dito.assistant.language.clauses import Clause, Mood
 from dito.assistant.language.entities import Amount, Mention, PixTarget
-from dito.assistant.language.intents import OWN_REQUEST, Action, Intent, classify_intent
+from dito.assistant.language.intents import (
+    LEADING_SEND,
+    OWN_REQUEST,
+    Action,
+    Intent,
+    classify_intent,
+)
 from dito.assistant.language.slots import (
     Slots,
     extract_slots,
@@ -51,8 +57,7 @@ CONTRADICTIONS = {
         r"(?:request|requesting|ask for|send me)(?: an?)? transfer(?! request).* to <person>",
         r"request(?:ing)? to (?:make|send|pay|transfer)|request <amount> (?:to )?be .*to <person>",
         r"borrow .*to <person>",
-        r"^(?:please |(?:can|could) you )?(?:send|pay|transfer|give)"
-        r" (?:<person> <amount>(?! request)|<amount> to <person>)",
+        rf"{LEADING_SEND}(?!.* (?:request|invoice|bill|reminder)(?!\S))",
     ),
 }
 OUTGOING_PAYMENT = compile_pattern(
@@ -121,7 +126,10 @@ class Command:
         return count_unknown_words(self.words) > allowed_count
 
     def is_uncertain(self) -> bool:
-        return is_uncertain(self.words)
+        has_no_recipient = (
+            self.intent is not None and self.intent.action in ACTIONS_WITHOUT_RECIPIENT
+        )
+        return (has_no_recipient and bool(self.slots.people)) or is_uncertain(self.words)
 
     def names_other_account(self) -> bool:
         return names_other_account(self.words)

@@ -6,7 +6,13 @@ from enum import StrEnum
 
 from dito.assistant.language.entities import FundingSource
 from dito.assistant.language.utterance import Utterance, compile_pattern
-from dito.assistant.language.vocabulary import MONEY_NOUN, POSSESSIVE, PUNCTUATION, SEND_VERB
+from dito.assistant.language.vocabulary import (
+    COMMAND_VERB,
+    MONEY_NOUN,
+    POSSESSIVE,
+    PUNCTUATION,
+    SEND_VERB,
+)
 
 
 class Action(StrEnum):
@@ -47,6 +53,12 @@ FIRST_PERSON = r"(?:^|help me |i (?:(?:would|also|want|need|like|wish|have) )+to
 # In "pay her request" and "on request", the request is not the user's.
 OWN_REQUEST = r"(?<!'s )(?<!his )(?<!her )(?<!their )(?<!pay )(?<!per )(?<!on )request(?:ing)?"
 
+# The first verb is a send with its recipient, so "send Ana 50 to buy euros" is not an exchange.
+LEADING_SEND = rf"^(?:(?!{COMMAND_VERB} )[\w,]+ )*{SEND_VERB} (?:<person>|<amount> to <person>)"
+PLAIN_SEND = compile_pattern(
+    rf"{LEADING_SEND}(?=.*<amount>|(?<=<amount> to <person>))"
+    r"(?!.* (?:<tab>|<pix>|pix|request|invoice|reminder|a bill|me|us)(?!\S))",
+)
 SETTLE = compile_pattern(
     rf"settle(?: up|$|{GAP} (?:<tab>|<person>|tabs?|debts?|balance))",
     r"(?:square|even)(?: things)? up",
@@ -131,8 +143,10 @@ IMPLIED_SEND = compile_pattern(
     rf"(?:get|put|place|add|shift|credit|have){GAP} {MONEY}{GAP} (?:to|in|into) {SOMEONE}",
 )
 IMPLIED_REQUEST = compile_pattern(r"^<amount>(?: <note>)? from <person>")
-IMPLIED_RECURRING = compile_pattern(
-    r"(?:recurring|repeating|regular|automatic|standing) (?:\S+ )?(?:payment|transfer|order)"
+RECURRING = compile_pattern(
+    r"^(?!.*(?:request|<pix>|savings|<tab>)).*"
+    r"(?:recurring|repeating|automatic|standing) (?:\S+ )?(?:payment|transfer|order)"
+    r"(?! from <person>)"
 )
 OTHER_PARTY = compile_pattern(
     r"<person>|(?:his|her|their|someone 's|somebody 's|'s) (?:\S+ )?(?:account|savings?)"
@@ -140,12 +154,13 @@ OTHER_PARTY = compile_pattern(
 BILL_PAYMENT = compile_pattern(rf"(?:pay|paying) {POSSESSIVE} (?:\S+ ){{1,3}}bills?")
 
 ACTION_RULES: tuple[tuple[re.Pattern[str], Intent], ...] = (
+    (RECURRING, Intent(Action.RECURRING)),
+    (PLAIN_SEND, Intent(Action.SEND)),
     (SETTLE, Intent(Action.SETTLE)),
     (PIX, Intent(Action.PIX)),
     (SPLIT, Intent(Action.SPLIT)),
     (OTHER_PARTY_RECEIVES, Intent(Action.SEND)),
     (REQUEST, Intent(Action.REQUEST)),
-    (IMPLIED_RECURRING, Intent(Action.RECURRING)),
     (EXCHANGE, Intent(Action.EXCHANGE)),
     (SEND, Intent(Action.SEND)),
     (IMPLIED_REQUEST, Intent(Action.REQUEST, is_explicit=False)),

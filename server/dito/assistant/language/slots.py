@@ -83,6 +83,7 @@ USER_EXCLUDED = compile_pattern(r"(?:not|without|excluding|except) (?:me|myself)
 BETWEEN = compile_pattern(r"between|among")
 # In "20 to Ana for lunch with Sam", Sam is not a recipient.
 COMPANION = compile_pattern(r"(?<=<note> )with <person>(?: (?:and|,) <person>)*")
+RECIPIENT_PURCHASE = compile_pattern(r"(?<=> )to (?:buy|purchase|get|exchange for) <currency>")
 PRIMARY_PERSON = compile_pattern(r"(?:to|from|pay|send|ask|owe) <person>|<person> owes")
 SAVINGS_ACCOUNT = compile_pattern(r"savings? (?:account|balance|pot)")
 OTHER_ACCOUNT = compile_pattern(
@@ -95,6 +96,8 @@ OTHER_ACCOUNT = compile_pattern(
 def extract_slots(words: Utterance, *, today: date) -> Slots:
     if words.contains(PRIMARY_PERSON):
         words = words.remove(COMPANION)
+    if words.get_entity(Person):
+        words = words.remove(RECIPIENT_PURCHASE)
     amount = _extract_amount(words)
     other_currency = words.remove(SOURCE_CURRENCY).remove(TARGET_CURRENCY).get_entity(Currency)
     pix_targets = words.get_entities(PixTarget)

@@ -27,6 +27,8 @@ from dito.assistant.tests.conversation import describe, get_labels, interpret, r
         "send 60 to Sam instead of Maria",
         "don't send Maria 50, send Sam 60",
         "will you send 60 to Sam",
+        "send Sam 60 to buy euros",
+        "send 60 to Sam to split the bill",
     ],
 )
 def test_send(text):
@@ -176,7 +178,7 @@ def test_checked_command_is_prepared_after_yes():
     [
         "transfer 50 from Sam",
         "Sam 50",
-        "send Sam 50 and ask him for a receipt",
+        "I need to send Sam 50 and have him pay me back",
         "I'd like to request a transfer of $50 to Sam",
     ],
 )

@@ -54,5 +54,9 @@ def test_deferred_send_can_be_prepared_for_now(timing):
     assert describe(interpret(f"send Mom 100 {timing}", "yes")) == "send 10000 USD Mom"
 
 
+def test_recurring_payment_without_a_frequency_asks_for_one():
+    assert interpret("send Mom a recurring payment of 100").text == "How often?"
+
+
 def test_open_send_can_be_made_recurring():
     assert describe(interpret("send Mom 100", "make it monthly")) == "recurring 10000 USD Mom"
