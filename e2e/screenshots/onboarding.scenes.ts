@@ -35,10 +35,10 @@ test('photos', async ({ page, capture }) => {
   await capture('id-camera');
   await takePhoto(page);
   await capture('id-photo');
-  await page.getByRole('button', { name: 'Use this photo' }).click();
+  await page.getByRole('button', { name: 'Use photo' }).click();
   await capture('selfie-camera');
   await takePhoto(page);
-  await page.getByRole('button', { name: 'Use this photo' }).click();
+  await page.getByRole('button', { name: 'Use photo' }).click();
   await capture('summary');
 
   await failRequests(page, '/kyc');

@@ -25,7 +25,7 @@ export async function takeIdentityPhotos(page: Page): Promise<void> {
   for (const heading of ['Photograph your ID', 'Take a selfie']) {
     await page.getByRole('heading', { name: heading }).waitFor();
     await takePhoto(page);
-    await page.getByRole('button', { name: 'Use this photo' }).click();
+    await page.getByRole('button', { name: 'Use photo' }).click();
   }
 }
 

@@ -4,7 +4,7 @@ import { Banner } from '@/ui';
 import { usePushPermission } from './usePushPermission';
 
 /** Offers notifications to a user who has not been asked. Place it where their value is clear. */
-export function PushPrompt() {
+export function PushPrompt({ title }: { title?: string }) {
   const { t } = useTranslation();
   const { permission, requestPermission } = usePushPermission();
 
@@ -13,7 +13,7 @@ export function PushPrompt() {
     <Banner
       tone="brand"
       icon="notifications-outline"
-      title={t('push.promptTitle')}
+      title={title ?? t('push.promptTitle')}
       action={{ label: t('push.promptAction'), onPress: requestPermission }}
     />
   );

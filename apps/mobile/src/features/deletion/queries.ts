@@ -12,8 +12,8 @@ import { useSession } from '@/session';
 import { useToast } from '@/ui';
 
 export function useDeletion() {
-  // The confirmation's wording depends on the blockers, so they are never taken from the cache.
-  return useQuery({ ...getDeletionOptions(), gcTime: 0, meta: { persist: false } });
+  // The confirmation's wording depends on the blockers, so they are refetched on every visit.
+  return useQuery({ ...getDeletionOptions(), staleTime: 0, meta: { persist: false } });
 }
 
 /** Signs out if the account closed. */

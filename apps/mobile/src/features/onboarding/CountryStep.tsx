@@ -16,7 +16,7 @@ import {
   useListContentStyle,
 } from '@/ui';
 
-import { CountryFlag } from './CountryFlag';
+import { CountryCode } from './CountryCode';
 import { useCountries } from './queries';
 import { searchCountries } from './searchCountries';
 
@@ -48,7 +48,7 @@ export function CountryStep({ selectedCode, onSelect }: CountryStepProps) {
         renderItem={({ item: { code, name }, index }) => (
           <GroupItem isFirst={index === 0} isLast={index === countries.length - 1}>
             <ListRow
-              leading={<CountryFlag code={code} />}
+              leading={<CountryCode code={code} />}
               title={name}
               selected={code === selectedCode}
               onPress={() => onSelect(code)}

@@ -4,7 +4,7 @@ import { Controller, useWatch, type UseFormReturn } from 'react-hook-form';
 import { formatIsoDate, useTranslation } from '@/i18n';
 import { Button, DateField, FormTextField, Introduction, Screen, SelectField } from '@/ui';
 
-import { CountryFlag } from './CountryFlag';
+import { CountryCode } from './CountryCode';
 import { useCountryName, type IdentityDetails } from './queries';
 import { StepProgress } from './StepProgress';
 
@@ -74,7 +74,7 @@ export function DetailsStep({ form, onChooseCountry, onContinue }: DetailsStepPr
             label={t('onboarding.details.country')}
             value={countryName}
             placeholder={t('onboarding.country.placeholder')}
-            leading={countryName && <CountryFlag code={field.value} />}
+            leading={countryName && <CountryCode code={field.value} />}
             error={fieldState.error?.message}
             onPress={onChooseCountry}
           />

@@ -2,7 +2,7 @@ import { Image } from 'expo-image';
 import { StyleSheet } from 'react-native';
 
 import { useTranslation } from '@/i18n';
-import { Button, Introduction, Screen } from '@/ui';
+import { Button, ButtonRow, Introduction, Screen } from '@/ui';
 
 import { CameraStep } from './CameraStep';
 import { PhotoFrame } from './PhotoFrame';
@@ -25,14 +25,14 @@ export function PhotoStep({ name, uri, onChange, onContinue }: PhotoStepProps) {
     <Screen
       title={t('onboarding.title')}
       footer={
-        <>
-          <Button label={t('onboarding.photo.use')} onPress={onContinue} />
+        <ButtonRow>
           <Button
             label={t('onboarding.photo.retake')}
-            variant="plain"
+            variant="secondary"
             onPress={() => onChange(null)}
           />
-        </>
+          <Button label={t('onboarding.photo.use')} onPress={onContinue} />
+        </ButtonRow>
       }
     >
       <StepProgress step={name} />

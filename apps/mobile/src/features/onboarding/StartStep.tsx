@@ -1,6 +1,8 @@
 import { useTranslation } from '@/i18n';
 import { Button, goBack, Group, IconTile, Introduction, ListRow, Screen, Section } from '@/ui';
 
+import { IdentityIllustration } from './IdentityIllustration';
+
 const REQUIREMENTS = [
   { name: 'details', icon: 'person-outline', tone: 'brand' },
   { name: 'idPhoto', icon: 'id-card-outline', tone: 'blue' },
@@ -20,6 +22,7 @@ export function StartStep({ onStart }: { onStart: () => void }) {
         </>
       }
     >
+      <IdentityIllustration />
       <Introduction title={t('onboarding.title')} message={t('onboarding.start.message')} />
       <Section footnote={t('onboarding.start.privacy')}>
         <Group>

@@ -46,7 +46,7 @@ export function VerificationStatus({ status, submission, onResubmit }: Verificat
           {message}
         </Text>
       </View>
-      {state === 'inReview' && <PushPrompt />}
+      {state === 'inReview' && <PushPrompt title={t('onboarding.pushPrompt')} />}
     </Screen>
   );
 }

@@ -1,6 +1,7 @@
 import Constants from 'expo-constants';
 import { router, type Href } from 'expo-router';
 
+import { useDeletion } from '@/features/deletion';
 import { useTranslation } from '@/i18n';
 import {
   Group,
@@ -32,7 +33,7 @@ const LINKS = {
   deletion: { href: '/profile/delete', icon: 'trash-outline', tone: 'negative' },
 } satisfies Record<string, { href: Href; icon: IconName; tone: Tone }>;
 
-function LinkRow({ name }: { name: keyof typeof LINKS }) {
+function LinkRow({ name, subtitle }: { name: keyof typeof LINKS; subtitle?: string }) {
   const { t } = useTranslation();
   const { href, icon, tone } = LINKS[name];
 
@@ -40,6 +41,7 @@ function LinkRow({ name }: { name: keyof typeof LINKS }) {
     <ListRow
       leading={<IconTile icon={icon} tone={tone} />}
       title={t(`profile.links.${name}`)}
+      subtitle={subtitle}
       onPress={() => router.push(href)}
     />
   );
@@ -47,6 +49,7 @@ function LinkRow({ name }: { name: keyof typeof LINKS }) {
 
 export function ProfileScreen() {
   const { t } = useTranslation();
+  const isDeletionRequested = Boolean(useDeletion().data?.requestedAt);
 
   return (
     <Screen
@@ -85,7 +88,10 @@ export function ProfileScreen() {
       <Section size="small" title={t('profile.sections.privacy')}>
         <Group>
           <LinkRow name="devices" />
-          <LinkRow name="deletion" />
+          <LinkRow
+            name="deletion"
+            subtitle={isDeletionRequested ? t('deletion.requested') : undefined}
+          />
         </Group>
       </Section>
       <SignOutButton />

@@ -1,6 +1,7 @@
 export const deletion = {
   title: 'Leaving Dito?',
   confirmTitle: 'Delete your account?',
+  requested: 'Requested. It closes once it’s empty.',
   requestedOn: 'Deletion requested on {{date}}',
   withdraw: 'Keep my account',
   closed: 'Your account is closed and your data is erased.',

@@ -21,7 +21,7 @@ export const funding = {
   },
   brands: { visa: 'Visa', mastercard: 'Mastercard', amex: 'Amex', other: 'Card' },
   card: {
-    label: '{{brand}} •••• {{lastFour}}',
+    label: '{{brand}} ••••\u00A0{{lastFour}}',
     expires: 'Expires {{date}}',
     expired: 'Expired {{date}}',
   },

@@ -1,6 +1,7 @@
 export const onboarding = {
   title: 'Verify your identity',
   progress: 'Step {{step}} of {{total}}',
+  pushPrompt: 'Know as soon as you’re verified',
   resubmit: 'Try again',
   start: {
     message: 'We check who you are before you move money. It takes about two minutes.',
@@ -12,7 +13,7 @@ export const onboarding = {
     name: 'Your details',
     summary: 'Legal name, date of birth and country',
     title: 'About you',
-    message: 'Enter your details exactly as they appear on your ID.',
+    message: 'Enter these as they appear on your ID.',
     legalName: 'Legal name',
     legalNamePlaceholder: 'First and last names',
     nameRequired: 'Enter your name as it appears on your ID.',
@@ -46,7 +47,7 @@ export const onboarding = {
   photo: {
     take: 'Take photo',
     checkTitle: 'Is it clear?',
-    use: 'Use this photo',
+    use: 'Use photo',
     retake: 'Retake',
     failed: 'We couldn’t take the photo. Try again.',
   },
