@@ -70,6 +70,6 @@ test('provider unavailable', async ({ page, capture }) => {
 
 test('locked', async ({ page, capture }) => {
   await signIn(page, await createUser({ kycStatus: 'pending' }), '/add-funds');
-  await expect(page.getByText('We’re checking your details')).toBeVisible();
+  await expect(page.getByRole('heading', { name: 'We’re checking your details' })).toBeVisible();
   await capture('locked');
 });

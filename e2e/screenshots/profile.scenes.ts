@@ -33,7 +33,7 @@ test('unverified, with a long name', async ({ page, capture }) => {
   const user = await createUser({ kycStatus: 'none' });
   await callApi(user, 'PATCH /me', { name: 'Maria Eduarda Albuquerque dos Santos Figueiredo' });
   await signIn(page, user, '/profile');
-  await expect(page.getByText('Verify your identity first')).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Verify identity' })).toBeVisible();
   await capture('profile-unverified');
 });
 
@@ -45,7 +45,7 @@ test('notifications', async ({ page, capture }) => {
   });
   const [sam] = alex.contacts;
   await signIn(page, sam, '/profile/inbox');
-  await expect(page.getByText('Nothing here yet')).toBeVisible();
+  await expect(page.getByRole('heading', { name: 'Nothing here yet' })).toBeVisible();
   await capture('inbox-empty');
 
   const body = { contactId: sam.id, amountMinor: 18_00, currency: 'USD', note: 'Pizza' };

@@ -8,7 +8,7 @@ export const SAMPLE_CARDS = {
   succeeds: '4242424242424242',
   mastercard: '5555555555554444',
   declined: '4000000000000002',
-  pending: '4000000000000077',
+  requestTimesOut: '4000000000000119',
   cannotBeLinked: '4000000000000127',
 };
 

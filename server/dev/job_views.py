@@ -7,6 +7,7 @@ from rest_framework.response import Response
 
 from dev.views import DevView
 from dito.core.serializers import ApiSerializer, parse_body
+from dito.payments.models import Transaction, TransactionStatus
 from dito.payments.tasks import resolve_pending_payment
 from dito.pix.models import PixPayment
 from dito.pix.refunds import poll_refunds
@@ -46,4 +47,15 @@ class PixJobView(DevView):
         for payment in PixPayment.objects.filter(user_id=user_id):
             resolve_pending_payment(str(payment.pk))
             poll_refunds(payment)
+        return Response({})
+
+
+class PaymentsJobView(DevView):
+    """Polls the provider for each of the user's pending payments."""
+
+    def post(self, request: Request) -> Response:
+        user_id = parse_body(request, UserJobSerializer)["user_id"]
+        pending = Transaction.objects.filter(user_id=user_id, status=TransactionStatus.PENDING)
+        for payment in pending:
+            resolve_pending_payment(str(payment.id))
         return Response({})

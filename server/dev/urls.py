@@ -12,5 +12,7 @@ urlpatterns = [
     path("dev/jobs/pix", job_views.PixJobView.as_view()),
     path("dev/jobs/recurring", job_views.RecurringJobView.as_view()),
     path("dev/jobs/savings", job_views.SavingsJobView.as_view()),
+    path("dev/jobs/payments", job_views.PaymentsJobView.as_view()),
+    path("dev/reviewers", views.ReviewerListView.as_view()),
     path("dev/emails", views.EmailListView.as_view()),
 ]

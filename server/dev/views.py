@@ -3,6 +3,8 @@
 from http import HTTPStatus
 from typing import Any, cast
 
+from django.contrib.auth import login
+from django.contrib.auth.models import Permission
 from django.db import transaction
 from rest_framework import serializers
 from rest_framework.request import Request
@@ -62,6 +64,16 @@ class UserListView(DevView):
             "email": user.email,
             "token": create_token(user),
         }
+
+
+class ReviewerListView(DevView):
+    """Signs the caller in to the console as a new staff member who can only review identities."""
+
+    def post(self, request: Request) -> Response:
+        reviewer = create_sample_user(name="Robin Reviewer", is_staff=True)
+        reviewer.user_permissions.add(Permission.objects.get(codename="change_submission"))
+        login(request, reviewer)
+        return Response({}, status=HTTPStatus.CREATED)
 
 
 class EmailQuerySerializer(ApiSerializer):
