@@ -30,10 +30,12 @@ interface ReviewSheetProps {
 }
 
 function findRemedies(request: ReviewRequest, preview: Preview): Remedy[] {
+  // A balance after the payment is negative by what is missing.
+  const shortfallMinor = -(preview.balanceAfterMinor ?? 0);
   const remedies: ReviewRequest['remedies'] = {
     insufficient_balance: {
       label: i18n.t('review.addFunds'),
-      href: `/add-funds?currency=${preview.sourceCurrency}`,
+      href: `/add-funds?currency=${preview.sourceCurrency}&amountMinor=${shortfallMinor}`,
     },
     ...request.remedies,
   };

@@ -5,6 +5,7 @@ import {
   useCallback,
   useEffect,
   useMemo,
+  useRef,
   useState,
   type PropsWithChildren,
 } from 'react';
@@ -50,9 +51,11 @@ export function SessionProvider({ children }: PropsWithChildren) {
   const showToast = useToast();
   const [token, setToken] = useState<string | null>();
   const [entryPaths] = useState<string[]>([]);
+  const hasToken = useRef(false);
   const takeDeferredLink = useDeferredLink(token === undefined ? undefined : token !== null);
 
   const applyToken = useCallback((nextToken: string | null) => {
+    hasToken.current = nextToken !== null;
     setBearerToken(nextToken);
     setToken(nextToken);
   }, []);
@@ -63,6 +66,8 @@ export function SessionProvider({ children }: PropsWithChildren) {
   }, [applyToken, pushService, tokenStore]);
 
   const expireSession = useCallback(() => {
+    // A rejection can arrive between signing out and the render that unsubscribes from it.
+    if (!hasToken.current) return;
     endSession();
     showToast({ kind: 'error', message: i18n.t('session.expired') });
   }, [endSession, showToast]);
