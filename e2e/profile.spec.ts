@@ -22,7 +22,7 @@ test('a new name shows on Profile', async ({ page }) => {
   await page.getByRole('button', { name: 'Save' }).click();
 
   await expect(page).toHaveURL('/profile');
-  await expect(page.getByText('Samantha T')).toBeVisible();
+  await expect(page.getByText('Samantha T').last()).toBeVisible();
 });
 
 test('a muted category is saved on the server', async ({ page }) => {
