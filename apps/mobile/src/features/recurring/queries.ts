@@ -6,6 +6,7 @@ import {
   getScheduleOptions,
   listScheduleRunsInfiniteOptions,
   listSchedulesOptions,
+  PAGINATION,
   pauseSchedule,
   resumeSchedule,
   useIdempotentMutation,
@@ -26,8 +27,8 @@ export function useSchedule(id: string, { enabled }: { enabled: boolean }) {
 export function useScheduleRuns(id: string, { enabled }: { enabled: boolean }) {
   return useInfiniteQuery({
     ...listScheduleRunsInfiniteOptions({ path: { id } }),
+    ...PAGINATION,
     initialPageParam: { path: { id } },
-    getNextPageParam: (page) => page.next,
     select: ({ pages }) => pages.flatMap((page) => page.results),
     enabled,
   });
