@@ -15,7 +15,7 @@ from dito.notifications.events import publish_change
 from dito.notifications.models import Notification
 from dito.payments.models import MoneyRequest, Transaction
 from dito.pix.services import erase_pix_data
-from dito.recurring.models import Schedule
+from dito.recurring.models import Run, Schedule
 from dito.tabs.models import Member, Tab
 
 CLOSED_ACCOUNT_NAME = "Closed account"
@@ -61,6 +61,7 @@ def erase_own_data(user: User) -> None:
     user.cards.all().delete()
     user.transactions.update(title=CLOSED_ACCOUNT_NAME, note="", failure_reason="")
     user.schedules.update(note="")
+    Run.objects.filter(schedule__user=user).update(failure_reason="")
     user.contacts.exclude(id__in=user.schedules.values("contact_id")).delete()
     _blank_contacts(user.contacts.all())
     SignInCode.objects.filter(email=user.email).delete()
