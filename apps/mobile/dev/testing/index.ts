@@ -7,3 +7,4 @@ export * from './FakeWebSocket';
 export * from './pixSamples';
 export * from './render';
 export * from './samples';
+export * from './tabSamples';
