@@ -125,7 +125,7 @@ test('detail', async ({ page, capture }) => {
   await capture('members');
 
   await page.goto(`/tabs/${rio.id}/entries/${dinner.id}`);
-  await expect(page.getByText('Rate when added')).toBeVisible();
+  await expect(page.getByText('In USD')).toBeVisible();
   await capture('expense');
 
   await page.getByText('You added “Dinner”').scrollIntoViewIfNeeded();
@@ -167,7 +167,7 @@ test('expense form', async ({ page, capture }) => {
 test('settle up', async ({ page, capture }) => {
   const { sam, rio, flat } = await createSampleTabs();
   await signIn(page, sam, `/tabs/${flat.id}/settle`);
-  await expect(page.getByText('You pay Alex Silva')).toBeVisible();
+  await expect(page.getByText('You pay Alex')).toBeVisible();
   await capture('settle-pay');
 
   await pressButton(page, /^Pay €/);

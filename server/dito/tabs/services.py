@@ -8,7 +8,7 @@ from dito.core.errors import RefusalError
 from dito.core.idempotency import make_idempotent
 from dito.core.serializers import MAX_NAME_LENGTH
 from dito.tabs.history import notify_members, record_event
-from dito.tabs.models import MAX_MEMBER_COUNT, EventKind, Member, Tab
+from dito.tabs.models import MAX_MEMBER_COUNT, EventKind, Member, Tab, TabEvent
 from dito.tabs.selectors import get_invitees
 from dito.tabs.state import TabState, lock_tab_state
 
@@ -100,6 +100,9 @@ def pseudonymize_memberships(*, user: User) -> None:
         state = lock_tab_state(user=user, tab_id=membership.tab_id)
         _end_membership(state, state.actor)
     Tab.objects.filter(id__in=tab_ids, has_generated_name=True).update(name=CLOSED_MEMBER_TAB_NAME)
+    TabEvent.objects.filter(
+        tab_id__in=tab_ids, actor__user=user, kind=EventKind.SHARE_DISPUTED
+    ).update(text="")
     memberships.update(user=None, guest_name=CLOSED_MEMBER_NAME)
 
 

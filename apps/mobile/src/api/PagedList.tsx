@@ -16,6 +16,7 @@ import {
 } from '@/ui';
 
 import { buildListItems, type ListItem } from './listItems';
+import { OfflineBanner } from './OfflineBanner';
 import { QueryState } from './QueryState';
 
 export interface PagedListProps<Row> {
@@ -92,15 +93,14 @@ export function PagedList<Row extends { id: string }>({
       contentContainerStyle={contentStyle}
       ListHeaderComponent={
         <View style={[styles.header, !getTimestamp && styles.ungroupedHeader]}>
+          <OfflineBanner query={query} />
           {header}
-          <QueryState query={query} skeleton={<SkeletonList rowCount={6} />}>
-            {(rows) => (
-              <>
-                {leadingSection}
-                {rows.length === 0 && emptyView}
-              </>
-            )}
-          </QueryState>
+          {query.data ? (
+            leadingSection
+          ) : (
+            <QueryState query={query} skeleton={<SkeletonList rowCount={6} />} />
+          )}
+          {query.data?.length === 0 && emptyView}
         </View>
       }
       ListFooterComponent={

@@ -1,8 +1,8 @@
 import { StyleSheet, View } from 'react-native';
 
-import type { Preview } from '@/api';
+import type { Person, Preview } from '@/api';
 import { formatMoney, formatRate, i18n } from '@/i18n';
-import { Amount, Avatar, DetailRow, Group, spacing, Text } from '@/ui';
+import { Amount, Avatar, DetailRow, Group, ListRow, spacing, Text } from '@/ui';
 
 import type { ReviewRequest, StandardRowName } from './types';
 
@@ -23,8 +23,13 @@ function getStandardRows(preview: Preview): { name: StandardRowName; value: stri
   ];
 }
 
-function Recipient({ name, verifiedName, handle }: NonNullable<Preview['recipient']>) {
-  const identity = [verifiedName, handle && `@${handle}`].filter(Boolean).join(' · ');
+function formatIdentity({ verifiedName, handle }: Person): string {
+  return [verifiedName, handle && `@${handle}`].filter(Boolean).join(' · ');
+}
+
+function Recipient(person: Person) {
+  const { name } = person;
+  const identity = formatIdentity(person);
 
   return (
     <View accessible style={styles.recipient}>
@@ -43,6 +48,7 @@ function Recipient({ name, verifiedName, handle }: NonNullable<Preview['recipien
 
 export function ReviewDetails({ request, preview }: { request: ReviewRequest; preview: Preview }) {
   const subtitle = request.getSubtitle?.(preview);
+  const payments = request.getPayments?.(preview) ?? [];
   const footnote = request.getFootnote?.(preview);
   const standardRows = getStandardRows(preview).filter(
     ({ name, value }) => value !== null && !request.omittedRows?.includes(name),
@@ -58,6 +64,19 @@ export function ReviewDetails({ request, preview }: { request: ReviewRequest; pr
           preview.recipient && <Recipient {...preview.recipient} />
         )}
       </View>
+      {payments.length > 1 && (
+        <Group>
+          {payments.map(({ recipient, amountMinor }) => (
+            <ListRow
+              key={recipient.handle}
+              title={recipient.name}
+              subtitle={formatIdentity(recipient)}
+              leading={<Avatar name={recipient.name} />}
+              trailing={<Amount amountMinor={amountMinor} currency={preview.currency} />}
+            />
+          ))}
+        </Group>
+      )}
       <Group>
         {request.getRows?.(preview).map((row, index) => (
           <DetailRow key={index} {...row} />

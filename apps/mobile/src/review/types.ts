@@ -1,6 +1,6 @@
 import type { Href } from 'expo-router';
 
-import type { Preview, Transaction } from '@/api';
+import type { Person, Preview, Transaction } from '@/api';
 import type { CurrencyCode } from '@/i18n';
 
 export interface ReviewRow {
@@ -37,6 +37,8 @@ export interface ReviewRequest<TPreview extends Preview = Preview> {
   confirm(input: { idempotencyKey: string; preview: TPreview }): Promise<ActionResult>;
   /** The line under the amount, in place of the preview's `recipient`: "To Savings". */
   getSubtitle?(preview: TPreview): string | undefined;
+  /** Each recipient's part, for a preview whose amount goes to several people. */
+  getPayments?(preview: TPreview): { recipient: Person; amountMinor: number }[];
   /** Rows above the standard ones. */
   getRows?(preview: TPreview): ReviewRow[];
   omittedRows?: StandardRowName[];

@@ -176,6 +176,15 @@ def test_closed_users_membership_is_pseudonymized(sam, alex):
     assert (member["name"], member["userId"], member["hasLeft"]) == ("Former member", None, True)
 
 
+def test_closed_users_dispute_reason_is_erased(sam, alex):
+    expense_id = sam.add_expense(90_00).json()["id"]
+    alex.post(f"/expenses/{expense_id}/dispute", reason="I was in hospital")
+
+    services.pseudonymize_memberships(user=alex.user)
+
+    assert not any(event["text"] for event in sam.get("/events")["results"])
+
+
 def test_user_with_a_net_is_not_pseudonymized(sam, alex):
     sam.add_expense(90_00)
 

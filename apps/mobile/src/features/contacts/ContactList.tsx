@@ -33,9 +33,17 @@ export interface ContactListProps {
   selectedIds?: readonly string[];
   /** Disables the contacts for which it returns true. */
   isDisabled?: (contact: Contact) => boolean;
+  /** Lets a new contact have only a name. */
+  allowsGuest?: boolean;
 }
 
-export function ContactList({ onSelect, onAdd, selectedIds, isDisabled }: ContactListProps) {
+export function ContactList({
+  onSelect,
+  onAdd,
+  selectedIds,
+  isDisabled,
+  allowsGuest,
+}: ContactListProps) {
   const { t } = useTranslation();
   const contentStyle = useListContentStyle();
   const [searchText, setSearchText] = useState('');
@@ -50,7 +58,7 @@ export function ContactList({ onSelect, onAdd, selectedIds, isDisabled }: Contac
         <ListRow
           leading={<IconTile icon="person-add-outline" tone="brand" />}
           title={search ? t('contacts.addNamed', { text: search }) : t('contacts.newContact')}
-          subtitle={t('contacts.newContactHint')}
+          subtitle={t(allowsGuest ? 'contacts.newGuestHint' : 'contacts.newContactHint')}
           onPress={() => onAdd(searchText.trim())}
         />
       </Group>

@@ -8,10 +8,7 @@ import { ContactList, type ContactListProps } from './ContactList';
 import { NewContactForm } from './NewContactForm';
 
 type ContactPickerProps = Omit<ContactListProps, 'onAdd'> &
-  Pick<ScreenProps, 'title' | 'leading' | 'onLeadingPress' | 'action' | 'footer'> & {
-    /** Lets a new contact have only a name. */
-    allowsGuest?: boolean;
-  };
+  Pick<ScreenProps, 'title' | 'leading' | 'onLeadingPress' | 'action' | 'footer'>;
 
 /** A whole screen that searches the user's contacts. A contact added here is selected at once. */
 export function ContactPicker({
@@ -38,6 +35,7 @@ export function ContactPicker({
         onSelect={onSelect}
         selectedIds={selectedIds}
         isDisabled={isDisabled}
+        allowsGuest={allowsGuest}
         onAdd={(searchText) => {
           setInitialText(searchText);
           setIsAdding(true);

@@ -25,13 +25,13 @@ export function TabOverview({ tab }: { tab: Tab }) {
 
   return (
     <>
-      <Card style={styles.card}>
-        <View>
+      <View style={styles.summary}>
+        <Card>
           <LargeNet netMinor={tab.netMinor} currency={tab.currency} />
           <Text variant="footnote" color="textMuted">
             {t('tabs.detail.totalSpent', { amount: formatMoney(tab.spentMinor, tab.currency) })}
           </Text>
-        </View>
+        </Card>
         <ButtonRow>
           <Button
             label={t('tabs.addExpense')}
@@ -47,7 +47,7 @@ export function TabOverview({ tab }: { tab: Tab }) {
             onPress={() => router.push(`/tabs/${tab.id}/settle`)}
           />
         </ButtonRow>
-      </Card>
+      </View>
       <Section
         title={t('tabs.detail.balances')}
         action={members.length > VISIBLE_MEMBER_COUNT ? seeAll : undefined}
@@ -64,5 +64,5 @@ export function TabOverview({ tab }: { tab: Tab }) {
 }
 
 const styles = StyleSheet.create({
-  card: { gap: spacing.lg },
+  summary: { gap: spacing.md },
 });

@@ -2,6 +2,7 @@ export const contacts = {
   title: 'Contacts',
   search: 'Search contacts',
   newContact: 'New contact',
+  newGuestHint: 'By handle or email, or just a name for a guest',
   newContactHint: 'By Dito handle or email',
   addNamed: 'Add “{{text}}”',
   recent: 'Most recent first',

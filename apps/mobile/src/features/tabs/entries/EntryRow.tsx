@@ -2,7 +2,7 @@ import type { Tab, TabEntrySummary } from '@/api';
 import { formatMoney, useTranslation } from '@/i18n';
 import { Amount, ListRow, Text } from '@/ui';
 
-import { getMemberLabel } from '../memberNames';
+import { getShortLabel } from '../memberNames';
 import { getEntryTitle } from './describeEntry';
 import { EntryTile } from './EntryTile';
 
@@ -32,7 +32,7 @@ export function EntryRow({ tab, entry, onPress }: EntryRowProps) {
   }
 
   const payment = t('tabs.entry.paid', {
-    name: getMemberLabel(tab, entry.payerId),
+    name: getShortLabel(tab, entry.payerId),
     amount: formatMoney(amountMinor, currency),
   });
   const direction = netMinor > 0 ? 'lent' : 'borrowed';

@@ -1,7 +1,7 @@
 import type { EntrySnapshot, Tab, TabEvent } from '@/api';
 import { formatMoney, i18n } from '@/i18n';
 
-import { getMemberLabel } from '../memberNames';
+import { getShortLabel } from '../memberNames';
 
 const VISIBLE_SHARE_CHANGE_COUNT = 4;
 
@@ -9,7 +9,7 @@ const VISIBLE_SHARE_CHANGE_COUNT = 4;
 export function getEntryTitle(tab: Tab, entry: EntrySnapshot): string {
   if (entry.kind === 'expense') return entry.description;
   return i18n.t('tabs.entry.repaid', {
-    payer: getMemberLabel(tab, entry.payerId),
+    payer: getShortLabel(tab, entry.payerId),
     recipient: getObjectLabel(tab, entry.recipientId),
   });
 }
@@ -20,7 +20,7 @@ export function getEventTitle(
 ): string {
   if (after?.kind === 'payment') return getEntryTitle(tab, after);
   return i18n.t(`tabs.event.${kind}`, {
-    actor: getMemberLabel(tab, actorId),
+    actor: getShortLabel(tab, actorId),
     member: getObjectLabel(tab, memberId),
     entry:
       after?.kind === 'expense' ? quoteText(after.description) : i18n.t('tabs.event.repayment'),
@@ -44,7 +44,7 @@ function describeFields(tab: Tab, entry: EntrySnapshot): [label: string, value: 
   return [
     [i18n.t('tabs.form.description'), quoteText(entry.description)],
     [i18n.t('amount.label'), formatMoney(entry.amountMinor, entry.currency)],
-    [i18n.t('tabs.entry.paidBy'), getMemberLabel(tab, entry.payerId)],
+    [i18n.t('tabs.entry.paidBy'), getShortLabel(tab, entry.payerId)],
     [i18n.t('tabs.form.split'), i18n.t(`tabs.form.modes.${entry.splitMode}`)],
   ];
 }
@@ -61,7 +61,7 @@ function describeFieldChanges(tab: Tab, before: EntrySnapshot, after: EntrySnaps
 function describeShareChanges(tab: Tab, { shareChanges }: TabEvent): string[] {
   const lines = shareChanges.slice(0, VISIBLE_SHARE_CHANGE_COUNT).map((change) =>
     i18n.t('tabs.event.change', {
-      label: getMemberLabel(tab, change.memberId),
+      label: getShortLabel(tab, change.memberId),
       before: formatMoney(change.beforeMinor, tab.currency),
       after: formatMoney(change.afterMinor, tab.currency),
     }),
@@ -72,7 +72,7 @@ function describeShareChanges(tab: Tab, { shareChanges }: TabEvent): string[] {
 
 /** A member in the middle of a sentence, where "you" is in lower case. */
 function getObjectLabel(tab: Tab, memberId: string | null): string {
-  return memberId === tab.ownMemberId ? i18n.t('tabs.event.you') : getMemberLabel(tab, memberId);
+  return memberId === tab.ownMemberId ? i18n.t('tabs.event.you') : getShortLabel(tab, memberId);
 }
 
 function quoteText(text: string): string {

@@ -116,10 +116,10 @@ it('saves against the version that was opened, even after a live change', async 
   backend.setHandlers({ 'GET /tabs/:id/entries/:entryId': buildExpense({ version: 2 }) });
   act(() => FakeWebSocket.latest.receive({ type: 'changed' }));
   await advanceTime(1000);
+  expect(backend.getRequests('GET /tabs/:id/entries/:entryId')).toHaveLength(2);
 
   await pressButton('Save');
 
-  expect(backend.getRequests('GET /tabs/:id/entries/:entryId')).toHaveLength(2);
   expect(backend.getRequests(UPDATE)).toMatchObject([{ body: { version: 1 } }]);
 });
 

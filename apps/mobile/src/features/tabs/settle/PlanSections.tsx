@@ -6,7 +6,7 @@ import { useTranslation } from '@/i18n';
 import { useMoneyLock } from '@/session';
 import { Amount, Avatar, Group, IconTile, ListRow, OptionSheet, Section } from '@/ui';
 
-import { getMemberName } from '../memberNames';
+import { findMember, getMemberName } from '../memberNames';
 import { StepAmountSheet } from './StepAmountSheet';
 import { describeStep, isOwnStep, listStepActions, type StepAction } from './steps';
 
@@ -114,11 +114,13 @@ function StepRow({ tab, step, onPress }: StepRowProps) {
   const isLocked = useMoneyLock() !== null;
   const [firstAction] = listStepActions(step);
   const otherMemberId = step.debtorId === tab.ownMemberId ? step.creditorId : step.debtorId;
+  const hasGuest = [step.debtorId, step.creditorId].some((id) => !findMember(tab, id)?.userId);
+  const hint = firstAction && t(`tabs.settle.hints.${hasGuest ? 'guest' : firstAction}`);
 
   return (
     <ListRow
       title={describeStep(tab, step)}
-      subtitle={firstAction && t(`tabs.settle.hints.${firstAction}`)}
+      subtitle={hint}
       subtitleColor={step.requestId ? 'warning' : undefined}
       leading={<Avatar name={getMemberName(tab, otherMemberId)} />}
       trailing={<Amount amountMinor={step.amountMinor} currency={tab.currency} />}

@@ -1,7 +1,7 @@
 import type { PlanStep, Tab } from '@/api';
 import { i18n } from '@/i18n';
 
-import { getMemberName } from '../memberNames';
+import { getShortLabel } from '../memberNames';
 
 export type StepAction = 'viewRequest' | 'payPart' | 'record';
 
@@ -10,7 +10,7 @@ export function isOwnStep({ ownMemberId }: Tab, { debtorId, creditorId }: PlanSt
 }
 
 export function describeStep(tab: Tab, { debtorId, creditorId }: PlanStep): string {
-  const names = { debtor: getMemberName(tab, debtorId), creditor: getMemberName(tab, creditorId) };
+  const names = { debtor: getShortLabel(tab, debtorId), creditor: getShortLabel(tab, creditorId) };
   if (debtorId === tab.ownMemberId) return i18n.t('tabs.settle.youPay', names);
   if (creditorId === tab.ownMemberId) return i18n.t('tabs.settle.paysYou', names);
   return i18n.t('tabs.settle.pays', names);

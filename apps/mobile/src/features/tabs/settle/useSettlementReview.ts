@@ -7,9 +7,8 @@ import {
   type SettlementPreview,
   type Tab,
 } from '@/api';
-import { describeIdentity } from '@/features/contacts';
 import { formatMoney, i18n, type CurrencyCode } from '@/i18n';
-import { useReview, type ReviewRow } from '@/review';
+import { useReview } from '@/review';
 
 interface Settlement {
   tabId: string;
@@ -19,15 +18,6 @@ interface Settlement {
   payments?: SettlementPaymentRequest[];
   proposalId?: string;
   doneHref?: Href;
-}
-
-/** Review shows a single recipient by itself. */
-function buildPaymentRows({ recipient, payments, currency }: SettlementPreview): ReviewRow[] {
-  if (recipient) return [];
-  return payments.map((payment) => ({
-    label: `${payment.recipient.name}\n${describeIdentity(payment.recipient)}`,
-    value: formatMoney(payment.amountMinor, currency),
-  }));
 }
 
 function describeRemainingDebt({ name, netMinor, currency }: Tab): string {
@@ -61,10 +51,8 @@ export function useSettlementReview(): (settlement: Settlement) => void {
         preview.payments.length > 1
           ? i18n.t('tabs.settle.recipientCount', { count: preview.payments.length })
           : undefined,
-      getRows: (preview) => [
-        ...buildPaymentRows(preview),
-        ...(tabName ? [{ label: i18n.t('tabs.tab'), value: tabName }] : []),
-      ],
+      getPayments: (preview) => preview.payments,
+      getRows: () => (tabName ? [{ label: i18n.t('tabs.tab'), value: tabName }] : []),
       doneHref,
     });
 }
