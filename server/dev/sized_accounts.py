@@ -75,7 +75,7 @@ def create_sized_account(size: AccountSize) -> SizedAccount:
     for queryset in (user.chat_messages.all(), user.notifications.all()):
         _insert_copies(list(queryset), max(30, size.transaction_count // 10))
     read_paths = {
-        template: template.format(id=ids_by_prefix.get(template.split("/{")[0]), entry_id=entry_id)
+        template: template.format(id=ids_by_prefix.get(template.split("/{")[0]), entryId=entry_id)
         for template in _list_read_templates()
     }
     return SizedAccount(user, read_paths)
