@@ -1,17 +1,18 @@
 import { Children, isValidElement, type PropsWithChildren } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { spacing, useIsLargeText } from './theme';
+import { spacing, useIsLargeText, useIsNarrowWindow } from './theme';
 
-/** Buttons of equal width, side by side. They stack at large text sizes. */
+/** Buttons side by side, of equal width where there is room. They stack at large text sizes. */
 export function ButtonRow({ children }: PropsWithChildren) {
   const isLargeText = useIsLargeText();
+  const cellStyle = useIsNarrowWindow() ? styles.contentWidth : styles.equalWidth;
   const buttons = Children.toArray(children).filter(isValidElement);
 
   return (
     <View style={isLargeText ? styles.column : styles.row}>
       {buttons.map((button) => (
-        <View key={button.key} style={!isLargeText && styles.cell}>
+        <View key={button.key} style={!isLargeText && cellStyle}>
           {button}
         </View>
       ))}
@@ -22,5 +23,6 @@ export function ButtonRow({ children }: PropsWithChildren) {
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: spacing.sm },
   column: { gap: spacing.sm },
-  cell: { flex: 1 },
+  equalWidth: { flex: 1 },
+  contentWidth: { flexGrow: 1, flexShrink: 1 },
 });

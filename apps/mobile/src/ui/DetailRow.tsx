@@ -88,6 +88,6 @@ const styles = StyleSheet.create({
     columnGap: spacing.lg,
   },
   stacked: { flexDirection: 'column', alignItems: 'flex-start' },
-  label: { flexShrink: 0, maxWidth: '55%' },
+  label: { flexShrink: 0, maxWidth: '65%' },
   value: { flexShrink: 1, minWidth: 0, maxWidth: '100%' },
 });

@@ -23,7 +23,7 @@ export function NewConversationButton({
       {visible && (
         <IconButton
           icon="create-outline"
-          variant="filled"
+          variant="card"
           accessibilityLabel={t('assistant.newConversation.action')}
           disabled={disabled}
           onPress={() => {

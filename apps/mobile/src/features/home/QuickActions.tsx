@@ -1,5 +1,5 @@
 import { router, type Href } from 'expo-router';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
 import { useTranslation } from '@/i18n';
 import { useMoneyLock } from '@/session';
@@ -11,6 +11,7 @@ import {
   Text,
   Touchable,
   useIsLargeText,
+  useIsNarrowWindow,
   useTheme,
   type IconName,
 } from '@/ui';
@@ -28,8 +29,6 @@ const palettes = {
   },
 } as const;
 
-const NARROW_WINDOW_WIDTH = 360;
-
 type QuickActionsProps = { actions: QuickAction[]; surface: keyof typeof palettes };
 
 /** Round buttons for money actions, which are disabled while the user cannot move money. */
@@ -38,7 +37,7 @@ export function QuickActions({ actions, surface }: QuickActionsProps) {
   const styles = useStyles();
   const { colors } = useTheme();
   const isLargeText = useIsLargeText();
-  const isNarrow = useWindowDimensions().width < NARROW_WINDOW_WIDTH;
+  const isNarrow = useIsNarrowWindow();
   const lock = useMoneyLock();
   const palette = palettes[surface][lock ? 'locked' : 'enabled'];
 

@@ -4,3 +4,4 @@ export * from './ThemeProvider';
 export * from './themes';
 export * from './tokens';
 export * from './useIsLargeText';
+export * from './useIsNarrowWindow';
