@@ -33,11 +33,6 @@ export function formatShortDate(value: DateValue): string {
   return isThisYear(date) ? format(date, 'MMM d') : formatDate(date);
 }
 
-/** "January 2027" */
-export function formatMonth(value: DateValue): string {
-  return format(parseDate(value), 'MMMM yyyy');
-}
-
 /** "14:32" or "2:32 PM", by the device's clock setting. */
 export function formatTime(value: DateValue): string {
   return format(parseDate(value), timePattern);

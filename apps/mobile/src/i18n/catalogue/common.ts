@@ -1,6 +1,5 @@
 export const common = {
   appName: 'Dito',
-  tagline: 'Money, said and done',
   back: 'Back',
   cancel: 'Cancel',
   clear: 'Clear',
@@ -14,9 +13,7 @@ export const common = {
   retry: 'Retry',
   review: 'Review',
   save: 'Save',
-  search: 'Search',
   seeAll: 'See all',
-  share: 'Share',
   you: 'You',
   today: 'Today',
   yesterday: 'Yesterday',
