@@ -4,7 +4,7 @@ import logging
 from collections.abc import Sequence
 from typing import Any
 
-import orjson
+import msgspec
 from django.core.mail import EmailMessage
 from django.core.mail.backends.base import BaseEmailBackend
 
@@ -19,7 +19,9 @@ class OutboxEmailBackend(BaseEmailBackend):
     def send_messages(self, email_messages: Sequence[EmailMessage]) -> int:
         for message in email_messages:
             key = build_redis_key("outbox", message.to[0])
-            get_redis().lpush(key, orjson.dumps({"subject": message.subject, "body": message.body}))
+            get_redis().lpush(
+                key, msgspec.json.encode({"subject": message.subject, "body": message.body})
+            )
             get_redis().expire(key, RETENTION_SECONDS)
             first_line = message.body.splitlines()[0]
             logger.info("Email to %s: %s: %s", message.to[0], message.subject, first_line)
@@ -28,4 +30,4 @@ class OutboxEmailBackend(BaseEmailBackend):
 
 def list_emails(*, address: str) -> list[Any]:
     messages: Any = get_redis().lrange(build_redis_key("outbox", address), 0, -1)
-    return [orjson.loads(message) for message in messages]
+    return [msgspec.json.decode(message) for message in messages]

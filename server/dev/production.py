@@ -13,7 +13,7 @@ from pathlib import Path
 from typing import Any, NamedTuple
 from urllib.parse import urlsplit
 
-import orjson
+import msgspec
 from django.conf import settings
 from django.db import connection
 
@@ -36,7 +36,7 @@ class HttpClient:
 
     def send(self, path: str, body: Any = None) -> tuple[int, bytes]:
         """GET `path`, or POST `body` to it. Return the status and the response body."""
-        method, content = ("GET", None) if body is None else ("POST", orjson.dumps(body))
+        method, content = ("GET", None) if body is None else ("POST", msgspec.json.encode(body))
         self.connection.request(method, path, content, self.headers)
         response = self.connection.getresponse()
         return response.status, response.read()

@@ -3,7 +3,7 @@
 from datetime import timedelta
 from typing import Any
 
-import orjson
+import msgspec
 from django.utils import timezone
 
 from dito.core.redis import build_redis_key, get_redis
@@ -25,7 +25,7 @@ class ProviderStore:
         A delayed payment is pending for `PENDING_DURATION`. A known `reference` is unchanged.
         """
         final_at = timezone.now() + (PENDING_DURATION if is_delayed else timedelta())
-        record = orjson.dumps([result.status, result.failure_reason, final_at.timestamp()])
+        record = msgspec.json.encode([result.status, result.failure_reason, final_at.timestamp()])
         get_redis().set(self._build_key(reference), record, nx=True, ex=RETENTION)
         return self.get_status(reference)
 
@@ -33,7 +33,7 @@ class ProviderStore:
         record: Any = get_redis().get(self._build_key(reference))
         if record is None:
             return ProviderResult(ProviderStatus.NOT_FOUND)
-        status, failure_reason, final_timestamp = orjson.loads(record)
+        status, failure_reason, final_timestamp = msgspec.json.decode(record)
         if timezone.now().timestamp() < final_timestamp:
             return ProviderResult(ProviderStatus.PENDING)
         return ProviderResult(ProviderStatus(status), failure_reason)

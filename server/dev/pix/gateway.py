@@ -5,7 +5,7 @@ from datetime import timedelta
 from typing import Any
 from uuid import UUID
 
-import orjson
+import msgspec
 from django.utils import timezone
 from django.utils.crypto import get_random_string
 
@@ -93,7 +93,7 @@ class FakePixGateway:
         if result.status != ProviderStatus.SUCCEEDED:
             return PixResult(result.status, result.failure_reason)
         details: Any = get_redis().get(_build_details_key(reference))
-        end_to_end_id, refund_minor = orjson.loads(details)
+        end_to_end_id, refund_minor = msgspec.json.decode(details)
         refunds = [SettledRefund(f"D{end_to_end_id[1:]}", refund_minor)] if refund_minor else []
         return PixResult(result.status, end_to_end_id=end_to_end_id, refunds=refunds)
 
@@ -108,7 +108,7 @@ def _build_payee(key: PixKey) -> Payee:
 def _store_details(order: PaymentOrder) -> None:
     end_to_end_id = f"E{INSTITUTION_CODE}{timezone.now():%Y%m%d%H%M}{get_random_string(11)}"
     refund_minor = order.brl_minor * REFUND_PERCENTAGES.get(order.pix_key, 0) // 100
-    details = orjson.dumps([end_to_end_id, refund_minor])
+    details = msgspec.json.encode([end_to_end_id, refund_minor])
     # Twice the retention, so that the details outlive the status that refers to them.
     get_redis().set(_build_details_key(order.reference), details, nx=True, ex=2 * RETENTION)
 

@@ -7,7 +7,7 @@ from http import HTTPStatus
 from typing import Any, ParamSpec, TypeVar, cast
 from uuid import UUID, uuid5
 
-import orjson
+import msgspec
 from django.db import IntegrityError, models, transaction
 
 from dito.core.errors import RefusalError
@@ -68,10 +68,8 @@ def resolve_idempotency_key(*, user_id: UUID, idempotency_key: UUID) -> Idempote
 def _build_record(service_name: str, arguments: Mapping[str, Any]) -> IdempotencyRecord:
     user_id = arguments["user"].pk
     action_id = derive_action_id(user_id=user_id, idempotency_key=arguments["idempotency_key"])
-    request = orjson.dumps(
-        [service_name, arguments],
-        default=_serialize_argument,
-        option=orjson.OPT_SORT_KEYS | orjson.OPT_NON_STR_KEYS,
+    request = msgspec.json.encode(
+        [service_name, sorted(arguments.items())], enc_hook=_serialize_argument
     )
     return IdempotencyRecord(
         id=action_id,

@@ -1,8 +1,7 @@
 import asyncio
 import contextlib
-from typing import Any
 
-import orjson
+import msgspec
 from channels.db import database_sync_to_async
 from channels.generic.websocket import AsyncWebsocketConsumer
 from django.conf import settings
@@ -19,6 +18,10 @@ AUTHENTICATION_TIMEOUT_SECONDS = 10
 SESSION_CHECK_INTERVAL_SECONDS = 60
 UNAUTHORIZED_CLOSE_CODE = 4401
 RETRY_LATER_CLOSE_CODE = 4503
+
+
+class AuthenticationMessage(msgspec.Struct):
+    token: str
 
 
 class LiveUpdatesConsumer(AsyncWebsocketConsumer):  # type: ignore[misc]
@@ -61,18 +64,18 @@ class LiveUpdatesConsumer(AsyncWebsocketConsumer):  # type: ignore[misc]
         async for message in subscription.listen():
             # Redis confirms again after a reconnection, when the app must refetch as well.
             is_confirmation = message["type"] == "subscribe"
-            event = {"type": "ready"} if is_confirmation else orjson.loads(message["data"])
+            event = {"type": "ready"} if is_confirmation else msgspec.json.decode(message["data"])
             if event == SESSION_REVOKED_EVENT:
                 return
-            await self.send(text_data=orjson.dumps(event).decode())
+            await self.send(text_data=msgspec.json.encode(event).decode())
 
 
 async def authenticate_message(message: str) -> DeviceSession | None:
     try:
-        token: Any = orjson.loads(message)["token"]
-    except (orjson.JSONDecodeError, KeyError, TypeError):
+        token = msgspec.json.decode(message, type=AuthenticationMessage).token
+    except (msgspec.DecodeError, RecursionError):
         return None
-    session: DeviceSession | None = await database_sync_to_async(authenticate_token)(str(token))
+    session: DeviceSession | None = await database_sync_to_async(authenticate_token)(token)
     return session
 
 

@@ -5,7 +5,7 @@ from collections.abc import Iterable
 from typing import Any
 from uuid import UUID
 
-import orjson
+import msgspec
 from django.db import transaction
 from redis import RedisError
 
@@ -31,7 +31,7 @@ def publish_event(*, user_ids: Iterable[UUID], event: dict[str, Any]) -> None:
     def publish_to_redis() -> None:
         try:
             for channel_name in channel_names:
-                get_redis().publish(channel_name, orjson.dumps(event))
+                get_redis().publish(channel_name, msgspec.json.encode(event))
         except RedisError:
             logger.warning("live event was not published: type=%s", event["type"])
 
