@@ -3,6 +3,8 @@ from functools import partial
 from uuid import uuid4
 
 import pytest
+from django.db import connection
+from django.test.utils import CaptureQueriesContext
 from django.utils import timezone
 
 from dev.cards import SampleCard
@@ -13,6 +15,7 @@ from dev.factories import (
     fund_savings,
     fund_wallet,
 )
+from dev.tab_client import TabClient
 from dev.testing import create_client, get_balances, post_action, run_concurrently
 from dito.account_closure import services
 from dito.account_closure.models import DeletionRequest
@@ -190,3 +193,15 @@ def test_closing_never_strands_a_concurrent_payment(rates):
         assert all(response.status_code < 500 for response in responses)
         assert is_open(recipient) == any(get_balances(recipient).values())
     assert find_mismatches() == []
+
+
+def test_blocker_query_count_does_not_grow(api, user, contact, django_assert_num_queries):
+    with CaptureQueriesContext(connection) as queries:
+        api.get("/deletion-request")
+    expected_count = len(queries)
+    for _ in range(3):
+        tab = post_action(api, "/tabs", name="Trip", currency="USD", contactIds=[contact.id])
+        TabClient(user, api, tab.json()["id"]).add_expense(10_00)
+
+    with django_assert_num_queries(expected_count):
+        assert len(api.get("/deletion-request").json()["blockers"]) == 3

@@ -14,7 +14,7 @@ function describeBlocker({ kind, amountMinor, currency, id, name }: Blocker): De
         title: getCurrencyName(currency),
         subtitle: i18n.t('deletion.blockers.balance', { amount }),
         leading: <CurrencyFlag currency={currency} />,
-        path: `/withdraw?currency=${currency}&amountMinor=${amountMinor}`,
+        path: `/withdraw?currency=${currency}&amountMinor=${amountMinor}&returnTo=/profile/delete`,
       };
     case 'savings':
     case 'interest':
