@@ -4,7 +4,7 @@ from dito.accounts.models import User
 from dito.core.currencies import Currency
 from dito.fx.selectors import get_total_value_minor
 from dito.ledger.models import Account
-from dito.ledger.selectors import get_balance_minor, get_wallet_balances
+from dito.ledger.selectors import get_balances_by_account
 from dito.payments.activity_selectors import list_transactions
 from dito.payments.models import RequestStatus
 from dito.payments.request_selectors import list_money_requests
@@ -18,10 +18,9 @@ FAILED_SCHEDULE_COUNT = 3
 
 def get_balance_summary(*, user: User) -> dict[str, Any]:
     """Return the wallet balances, and their total with savings in the display currency."""
-    balances = get_wallet_balances(user_id=user.id)
-    savings_minor = get_balance_minor(
-        user_id=user.id, currency=Currency.USD, account=Account.SAVINGS
-    )
+    balances_by_account = get_balances_by_account(user_id=user.id)
+    balances = balances_by_account[Account.WALLET]
+    savings_minor = balances_by_account[Account.SAVINGS].get(Currency.USD, 0)
     holdings = balances | {Currency.USD: balances.get(Currency.USD, 0) + savings_minor}
     total_minor = get_total_value_minor(amounts=holdings, currency=user.display_currency)
     total = {"currency": user.display_currency, "amount_minor": total_minor}

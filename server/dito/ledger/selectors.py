@@ -1,14 +1,24 @@
 from uuid import UUID
 
 from dito.core.currencies import Currency
-from dito.ledger.models import Account, Balance
+from dito.ledger.models import USER_ACCOUNTS, Account, Balance
+
+CURRENCY_INDEXES = {currency: index for index, currency in enumerate(Currency.values)}
+
+
+def get_balances_by_account(*, user_id: UUID) -> dict[str, dict[str, int]]:
+    """Return each account's amount of every currency that it has held, in `Currency` order."""
+    rows = Balance.objects.filter(user_id=user_id).values_list(
+        "account", "currency", "amount_minor"
+    )
+    balances: dict[str, dict[str, int]] = {account: {} for account in USER_ACCOUNTS}
+    for account, currency, amount_minor in sorted(rows, key=lambda row: CURRENCY_INDEXES[row[1]]):
+        balances[account][currency] = amount_minor
+    return balances
 
 
 def get_wallet_balances(*, user_id: UUID) -> dict[str, int]:
-    """Return the amount of each currency that the user has ever held, in `Currency` order."""
-    balances = Balance.objects.filter(user_id=user_id, account=Account.WALLET)
-    amounts = dict(balances.values_list("currency", "amount_minor"))
-    return {currency: amounts[currency] for currency in Currency.values if currency in amounts}
+    return get_balances_by_account(user_id=user_id)[Account.WALLET]
 
 
 def get_balance_minor(*, user_id: UUID, currency: str, account: Account = Account.WALLET) -> int:
