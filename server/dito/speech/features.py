@@ -24,8 +24,10 @@ MIN_AUDIBLE_AMPLITUDE = 3
 CODEC_ECHO_SAMPLE_COUNT = 560
 MIN_SPEECH_SAMPLE_COUNT = SAMPLE_RATE // 8
 MIN_SPEECH_RANGE_DECIBELS = 6
-MAX_NOISE_RANGE_DECIBELS = 2.5
+MAX_STEADY_RANGE_DECIBELS = 2.5
 
+# Above this range between loud and quiet frames, the Wiener filter costs more words than it saves.
+MAX_NOISY_RANGE_DECIBELS = 25
 MIN_WIENER_GAIN = 0.12
 NOISE_SMOOTHING_BIN_COUNT = 9
 # Bins below 1,250 Hz, where speech stands out from noise the most.
@@ -77,7 +79,7 @@ def trim_digital_silence(samples: FloatArray) -> FloatArray:
     if end < len(samples) - FRAME_STEP:
         end -= CODEC_ECHO_SAMPLE_COUNT
     trimmed = samples[start:end]
-    has_noise_floor = _measure_level_range(trimmed, 2, 10) <= MAX_NOISE_RANGE_DECIBELS
+    has_noise_floor = _measure_level_range(trimmed, 2, 10) <= MAX_STEADY_RANGE_DECIBELS
     return trimmed if has_noise_floor else samples
 
 
@@ -94,11 +96,13 @@ def compute_cepstra(samples: FloatArray) -> FloatArray:
     signal = samples * (NORMALIZED_PEAK / np.abs(samples).max()) + dither
     frames = _split_frames(signal[1:] - PRE_EMPHASIS * signal[:-1])
     power_spectra = np.abs(np.fft.rfft(frames * np.hamming(FRAME_LENGTH), FFT_SIZE)) ** 2
+    if _measure_level_range(samples, 5, 95) < MAX_NOISY_RANGE_DECIBELS:
+        power_spectra = _suppress_noise(power_spectra)
     pitches, warp_factors = zip(*WARP_FACTOR_BY_PITCH_HERTZ.items(), strict=True)
     mel_filters = _build_mel_filters(
         float(np.interp(estimate_pitch(samples), pitches, warp_factors))
     )
-    return np.asarray(np.log(_suppress_noise(power_spectra) @ mel_filters) @ DCT.T, np.float32)
+    return np.asarray(np.log(power_spectra @ mel_filters) @ DCT.T, np.float32)
 
 
 def estimate_pitch(samples: FloatArray) -> float:

@@ -28,7 +28,7 @@ DIGIT_BY_HOMOPHONE = {"to": "two", "for": "four"}
 
 WORD_REPLACEMENTS = (
     # Savings are held in dollars only.
-    (r"\byen to (?=(?:my )?savings)", "into "),
+    (r"\byen (?:in)?to (?=(?:my )?savings)", "into "),
     (r"\ba (?=hundred|thousand)", "one "),
     (rf"\boh(?= (?:{'|'.join(UNIT_WORDS)})\b)(?<=[a-z] oh)", "zero"),
 )
