@@ -181,3 +181,43 @@ test('settle up', async ({ page, capture }) => {
   await pressButton(page, /Jordan pays you/);
   await capture('settle-cash');
 });
+
+test('repayments and a deleted expense', async ({ page, capture }) => {
+  const { sam, rio, dinner } = await createSampleTabs();
+  await callApi(sam, `POST /tabs/${rio.id}/entries/${dinner.id}/delete`, {
+    idempotencyKey: randomUUID(),
+  });
+  await callApi(sam, `POST /tabs/${rio.id}/repayments`, {
+    idempotencyKey: randomUUID(),
+    debtorId: rio.members[3].id,
+    creditorId: rio.members[0].id,
+    amountMinor: 169_60,
+  });
+  await signIn(page, sam, `/tabs/${rio.id}/entries/${dinner.id}`);
+  await expect(page.getByText('Deleted', { exact: true })).toBeVisible();
+  await capture('expense-deleted');
+
+  await page.goto(`/tabs/${rio.id}/members`);
+  await expect(page.getByRole('button', { name: 'Remove Jordan' })).toBeVisible();
+  await capture('members-removable');
+
+  await page.goto(`/tabs/${rio.id}`);
+  await pressButton(page, /Jordan paid you/);
+  await expect(page.getByText('You added a repayment')).toBeAttached();
+  await capture('repayment');
+
+  await pressButton(page, 'Back');
+  await goOffline(page);
+  await capture('detail-offline');
+});
+
+test('tab that does not load', async ({ page, capture }) => {
+  await signIn(page, await createUser(), `/tabs/${randomUUID()}`);
+  await expect(page.getByRole('heading')).toHaveCount(2);
+  await capture('detail-not-found');
+
+  await failRequests(page, /^\/tabs\//);
+  await page.reload();
+  await expect(page.getByRole('button', { name: 'Retry' })).toBeVisible();
+  await capture('detail-error');
+});
