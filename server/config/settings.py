@@ -49,6 +49,7 @@ MIDDLEWARE = [
     "dito.core.logging.log_requests",
     "django.middleware.security.SecurityMiddleware",
     "dito.core.middleware.limit_body_size",
+    "dito.core.middleware.require_utf8",
     "whitenoise.middleware.WhiteNoiseMiddleware",
     "django.contrib.sessions.middleware.SessionMiddleware",
     "django.middleware.common.CommonMiddleware",
@@ -151,6 +152,7 @@ THROTTLE_RATES = {
     "assistant": (300, 60),
     "statement": (10, 60),
     "transcription": (20, 60),
+    "write": (300, 60),
 }
 
 # API
@@ -160,6 +162,7 @@ REST_FRAMEWORK: dict[str, Any] = {
     "DEFAULT_PERMISSION_CLASSES": ["rest_framework.permissions.IsAuthenticated"],
     "DEFAULT_PARSER_CLASSES": ["dito.core.json.JsonParser"],
     "DEFAULT_RENDERER_CLASSES": ["dito.core.json.JsonRenderer"],
+    "DEFAULT_THROTTLE_CLASSES": ["dito.core.throttling.WriteThrottle"],
     "DEFAULT_METADATA_CLASS": None,
     "DEFAULT_SCHEMA_CLASS": "dito.core.schema.ApiSchema",
     "EXCEPTION_HANDLER": "dito.core.exception_handler.handle_exception",

@@ -23,6 +23,7 @@ class DevView(APIView):
     schema = None
     authentication_classes = []
     permission_classes = []
+    throttle_classes = []
 
 
 class CreateUserSerializer(ApiSerializer):

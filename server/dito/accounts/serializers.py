@@ -23,7 +23,13 @@ class EmailField(serializers.EmailField):
         super().__init__(max_length=254, **kwargs)
 
     def to_internal_value(self, data: Any) -> str:
-        return normalize_email(super().to_internal_value(data))
+        email = normalize_email(super().to_internal_value(data))
+        try:
+            # Django's validator accepts domains that its mailer cannot encode.
+            email.rpartition("@")[2].encode("idna")
+        except UnicodeError:
+            self.fail("invalid")
+        return email
 
 
 class HandleField(serializers.CharField):

@@ -1,3 +1,4 @@
+import codecs
 from collections.abc import Callable
 from http import HTTPStatus
 
@@ -23,6 +24,20 @@ def limit_body_size(get_response: RequestHandler) -> RequestHandler:
                     "message": f"That is too large. The limit is {max_bytes // 1024:,} KB.",
                 },
                 status=HTTPStatus.REQUEST_ENTITY_TOO_LARGE,
+            )
+        return get_response(request)
+
+    return handle_request
+
+
+def require_utf8(get_response: RequestHandler) -> RequestHandler:
+    """Django decodes a query or form with any codec that Content-Type names, such as UTF-7."""
+
+    def handle_request(request: HttpRequest) -> HttpResponse:
+        if codecs.lookup(request.encoding or "utf-8").name != "utf-8":
+            return JsonResponse(
+                {"code": "unsupported_media_type", "message": "The charset must be UTF-8."},
+                status=HTTPStatus.UNSUPPORTED_MEDIA_TYPE,
             )
         return get_response(request)
 

@@ -37,6 +37,17 @@ class ApiSerializer(serializers.Serializer):
             exposed_fields[exposed_name] = field
         return exposed_fields
 
+    def to_internal_value(self, data: Any) -> Any:
+        values = data if isinstance(data, dict) else {}
+        errors = {
+            name: ["Must be a string."]
+            for name, field in self.fields.items()
+            if _has_number_for_string(field, values.get(name))
+        }
+        if errors:
+            raise serializers.ValidationError(errors)
+        return super().to_internal_value(data)
+
 
 class ActionSerializer(ApiSerializer):
     idempotency_key = serializers.UUIDField()
@@ -103,3 +114,11 @@ def parse_query(request: Request, serializer_class: type[ApiSerializer]) -> dict
 def _validate(serializer: ApiSerializer) -> dict[str, Any]:
     serializer.is_valid(raise_exception=True)
     return dict(serializer.validated_data)
+
+
+def _has_number_for_string(field: serializers.Field, value: Any) -> bool:
+    """DRF would read a number or a boolean as text, or as the UUID with that integer value."""
+    if isinstance(field, serializers.ListField) and isinstance(value, list):
+        return any(_has_number_for_string(field.child, item) for item in value)
+    is_string_field = isinstance(field, serializers.CharField | serializers.UUIDField)
+    return is_string_field and isinstance(value, int | float)

@@ -3,7 +3,7 @@
 import logging
 import math
 from http import HTTPStatus
-from typing import Any
+from typing import TYPE_CHECKING, Any
 
 from django.conf import settings
 from redis import RedisError
@@ -11,10 +11,13 @@ from rest_framework.exceptions import Throttled
 from rest_framework.permissions import SAFE_METHODS
 from rest_framework.request import Request
 from rest_framework.throttling import BaseThrottle
-from rest_framework.views import APIView
 
 from dito.core.errors import RefusalError
 from dito.core.redis import build_redis_key, get_redis
+
+# `rest_framework.views` imports this module, for the default throttle.
+if TYPE_CHECKING:
+    from rest_framework.views import APIView
 
 logger = logging.getLogger(__name__)
 
@@ -56,10 +59,16 @@ class UserThrottle(BaseThrottle):
 
     scope: str
 
-    def allow_request(self, request: Request, view: APIView) -> bool:
+    def allow_request(self, request: Request, view: "APIView") -> bool:
         if request.method not in SAFE_METHODS:
             enforce_throttle(scope=self.scope, subject=request.user.pk)
         return True
+
+
+class WriteThrottle(UserThrottle):
+    """The default, for a view that names no other throttle."""
+
+    scope = "write"
 
 
 class PaymentThrottle(UserThrottle):
