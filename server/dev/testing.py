@@ -1,8 +1,8 @@
 """Helpers that the tests of several apps share."""
 
 from collections.abc import Callable, Sequence
-from concurrent.futures import ThreadPoolExecutor
-from threading import Barrier
+from concurrent.futures import ThreadPoolExecutor, wait
+from threading import Barrier, Event
 from typing import Any, TypeVar
 from uuid import uuid4
 
@@ -14,6 +14,8 @@ from dito.accounts.models import User
 from dito.ledger.selectors import get_wallet_balances
 
 Result = TypeVar("Result")
+
+PAUSE_TIMEOUT_SECONDS = 30
 
 
 def create_client(user: User) -> APIClient:
@@ -37,10 +39,53 @@ def run_concurrently(calls: Sequence[Callable[[], Result]]) -> list[Result]:
 
     def run_call(call: Callable[[], Result]) -> Result:
         barrier.wait()
-        try:
-            return call()
-        finally:
-            connection.close()
+        return _run_and_disconnect(call)
 
     with ThreadPoolExecutor(len(calls)) as executor:
         return list(executor.map(run_call, calls))
+
+
+def run_interleaved(
+    first: Callable[[], Result], second: Callable[[], Result], *, pause_before: str
+) -> list[Result]:
+    """Pause `first` at the first query that contains `pause_before`, and start `second`.
+
+    `first` resumes when `second` has finished or waits for a lock, so the order is deterministic.
+    """
+    is_paused, may_resume = Event(), Event()
+
+    def pause_at_query(execute: Callable[..., Any], sql: str, *arguments: Any) -> Any:
+        if pause_before in sql:
+            is_paused.set()
+            may_resume.wait(PAUSE_TIMEOUT_SECONDS)
+        return execute(sql, *arguments)
+
+    def run_first() -> Result:
+        with connection.execute_wrapper(pause_at_query):
+            return first()
+
+    with ThreadPoolExecutor(2) as executor:
+        first_future = executor.submit(_run_and_disconnect, run_first)
+        if not is_paused.wait(PAUSE_TIMEOUT_SECONDS):
+            raise TimeoutError(f"no query contains pause_before={pause_before!r}")
+        second_future = executor.submit(_run_and_disconnect, second)
+        while not second_future.done() and not _is_any_query_blocked():
+            wait([second_future], timeout=0.01)
+        may_resume.set()
+        return [first_future.result(), second_future.result()]
+
+
+def _run_and_disconnect(call: Callable[[], Result]) -> Result:
+    try:
+        return call()
+    finally:
+        connection.close()
+
+
+def _is_any_query_blocked() -> bool:
+    with connection.cursor() as cursor:
+        cursor.execute(
+            "SELECT 1 FROM pg_stat_activity "
+            "WHERE datname = current_database() AND wait_event_type = 'Lock'"
+        )
+        return cursor.fetchone() is not None

@@ -15,6 +15,7 @@ from dito.account_closure.erasure import (
 from dito.account_closure.models import DeletionRequest, DeletionStatus
 from dito.account_closure.selectors import list_blockers
 from dito.accounts.models import User
+from dito.contacts.services import lock_related_contacts
 from dito.core.errors import RefusalError
 from dito.core.idempotency import make_idempotent
 from dito.ledger.services import close_balances
@@ -23,6 +24,7 @@ from dito.notifications.models import NotificationCategory
 from dito.notifications.services import notify_user
 from dito.payments.models import MoneyRequest, RequestStatus, TransactionStatus
 from dito.payments.request_services import close_money_request
+from dito.proposals.services import cancel_open_proposal
 from dito.recurring.services import end_schedules_to_recipient, end_user_schedules
 from dito.savings.services import close_savings_account
 from dito.tabs.services import pseudonymize_memberships
@@ -87,6 +89,8 @@ def _resolve_open_request(user: User, status: DeletionStatus) -> bool:
 
 def _end_commitments(user: User) -> None:
     """End whatever could move money later. Payments lock these rows before the balances."""
+    cancel_open_proposal(user=user)
+    lock_related_contacts(user=user)
     end_user_schedules(user=user)
     end_schedules_to_recipient(recipient=user)
     erase_tab_notifications(user)

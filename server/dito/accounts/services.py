@@ -5,6 +5,7 @@ from django.db import IntegrityError, transaction
 
 from dito.accounts.identifiers import is_reserved_handle, suggest_handle
 from dito.accounts.models import KycStatus, User
+from dito.accounts.selectors import lock_open_account
 from dito.accounts.signals import user_verified
 from dito.core.errors import RefusalError
 
@@ -29,6 +30,7 @@ def update_profile(*, user: User, changes: dict[str, Any]) -> User:
         setattr(user, field_name, value)
     try:
         with transaction.atomic():
+            lock_open_account(user)
             user.save(update_fields=list(changes))
     except IntegrityError as error:
         raise handle_refusal from error

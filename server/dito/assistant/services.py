@@ -8,6 +8,7 @@ from django.http import Http404
 from django.utils import timezone
 
 from dito.accounts.models import User
+from dito.accounts.selectors import lock_open_account
 from dito.assistant.models import ChatMessage, MessageRole
 from dito.assistant.responses import Response, prepare_response
 from dito.assistant.selectors import get_dialogue_state
@@ -49,7 +50,7 @@ def clear_conversation(*, user: User) -> None:
 
 def _lock_conversation(user: User) -> None:
     """Order concurrent messages, so that at most one Proposal is open."""
-    User.objects.select_for_update(no_key=True).only("id").get(id=user.id)
+    lock_open_account(user)
 
 
 def _get_next_timestamp(user: User) -> datetime:

@@ -2,10 +2,13 @@ from http import HTTPStatus
 from uuid import UUID
 
 from django.db import IntegrityError, transaction
+from django.db.models import Q
+from django.http import Http404
 from django.shortcuts import get_object_or_404
 from django.utils import timezone
 
 from dito.accounts.models import User
+from dito.accounts.selectors import lock_open_account
 from dito.contacts.models import Contact
 from dito.contacts.selectors import find_counterparty, list_contacts
 from dito.contacts.signals import contact_linked
@@ -21,6 +24,7 @@ def create_contact(
     *, user: User, idempotency_key: UUID, name: str = "", handle: str = "", email: str = ""
 ) -> Contact:
     """Add a contact. With neither `handle` nor `email` it can only be a guest in a tab."""
+    lock_open_account(user)
     counterparty = None
     if handle or email:
         counterparty = find_counterparty(user=user, handle=handle, email=email)
@@ -61,7 +65,16 @@ def remove_contact(*, user: User, contact_id: UUID) -> None:
 
 
 def mark_contact_used(contact: Contact) -> None:
-    Contact.objects.filter(id=contact.id).update(last_used_at=timezone.now())
+    """Also lock `contact`, and refuse it if a concurrent account closure has removed it."""
+    current_contact = Contact.objects.filter(id=contact.id, is_removed=False)
+    if not current_contact.update(last_used_at=timezone.now()):
+        raise Http404(f"contact was removed: contact_id={contact.id}")
+
+
+def lock_related_contacts(*, user: User) -> None:
+    """Lock the contacts of and for `user`. Every new payment, debt or schedule locks its own."""
+    contacts = Contact.objects.filter(Q(owner=user) | Q(counterparty=user)).order_by("id")
+    list(contacts.select_for_update(no_key=True).values("id"))
 
 
 def link_invited_contacts(*, user: User) -> None:

@@ -7,6 +7,7 @@ from django.db import transaction
 from django.shortcuts import get_object_or_404
 
 from dito.accounts.models import User
+from dito.accounts.selectors import lock_open_account
 from dito.core.errors import RefusalError
 from dito.core.idempotency import derive_action_id, make_idempotent
 from dito.funding.gateway import CardDetails, CardRefusedError, get_card_gateway
@@ -75,7 +76,7 @@ def _save_card(
     expiry_year: int,
 ) -> Card:
     # The user's row serializes the two checks below.
-    get_object_or_404(User.objects.select_for_update(no_key=True), id=user.id, is_active=True)
+    lock_open_account(user)
     description = {
         "brand": brand,
         "last_four": last_four,

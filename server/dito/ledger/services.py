@@ -84,10 +84,20 @@ def reverse_entry(entry_id: UUID) -> UUID:
     )
 
 
-def lock_balances(user_ids: Iterable[UUID]) -> list[Balance]:
-    """Lock every balance of `user_ids`, as a transaction must before it posts more than once."""
-    balances = Balance.objects.select_for_update().filter(user_id__in=user_ids)
-    return list(balances.order_by("user_id", "account", "currency"))
+def lock_wallets(wallets: Iterable[tuple[UUID, str]]) -> None:
+    """Lock each (user_id, currency), as a transaction must before it posts more than once.
+
+    The upsert also covers a wallet that has no row yet, which a SELECT could not lock.
+    """
+    Balance.objects.bulk_create(
+        [
+            Balance(user_id=user_id, account=Account.WALLET, currency=currency)
+            for user_id, currency in sorted(set(wallets))
+        ],
+        update_conflicts=True,
+        unique_fields=["user", "account", "currency"],
+        update_fields=["updated_at"],
+    )
 
 
 def close_balances(*, user_id: UUID) -> bool:
@@ -95,7 +105,7 @@ def close_balances(*, user_id: UUID) -> bool:
 
     Return whether they closed. The balances stay locked until the transaction ends.
     """
-    if any(balance.amount_minor for balance in lock_balances([user_id])):
+    if any(balance.amount_minor for balance in _lock_balances(user_id)):
         return False
     # A row for every currency, so that a concurrent first credit meets a closed one.
     Balance.objects.bulk_create(
@@ -106,8 +116,13 @@ def close_balances(*, user_id: UUID) -> bool:
         ignore_conflicts=True,
     )
     balances = Balance.objects.filter(user_id=user_id)
-    if any(balance.amount_minor for balance in lock_balances([user_id])):
+    if any(balance.amount_minor for balance in _lock_balances(user_id)):
         balances.filter(is_closed=True).delete()
         return False
     balances.update(is_closed=True)
     return True
+
+
+def _lock_balances(user_id: UUID) -> list[Balance]:
+    balances = Balance.objects.select_for_update().filter(user_id=user_id)
+    return list(balances.order_by("account", "currency"))

@@ -42,7 +42,7 @@ def poll_refunds(payment: PixPayment) -> None:
 @transaction.atomic
 def credit_refund(*, transaction_id: UUID, refund: SettledRefund) -> None:
     """Credit `refund` of a completed payment, unless its reference is already credited."""
-    payment = PixPayment.objects.select_for_update(no_key=True).get(
+    payment = PixPayment.objects.select_for_update(of=["self"], no_key=True).get(
         transaction_id=transaction_id, transaction__status=TransactionStatus.COMPLETED
     )
     earlier_refunds = list(payment.refunds.all())

@@ -7,8 +7,10 @@ from uuid import UUID, uuid5
 
 from django.db import transaction
 
+from dito.accounts.models import User
 from dito.contacts.selectors import get_recipient
 from dito.core.errors import RefusalError
+from dito.core.idempotency import make_idempotent
 from dito.core.money import format_money
 from dito.notifications.models import NotificationCategory
 from dito.notifications.services import notify_user
@@ -81,14 +83,20 @@ def _build_run(schedule: Schedule, due_date: date) -> Run:
 def _attempt_payment(schedule: Schedule, run: Run) -> None:
     idempotency_key = uuid5(schedule.id, run.due_date.isoformat())
     try:
-        with transaction.atomic():
-            run.transaction = pay_schedule(schedule=schedule, idempotency_key=idempotency_key)
+        run.transaction = _pay_run(
+            user=schedule.user, idempotency_key=idempotency_key, schedule=schedule
+        )
         run.status = RunStatus.COMPLETED
     except RefusalError as refusal:
         run.status = RunStatus.FAILED
         run.failure_code = refusal.code
         run.failure_reason = refusal.message
         run.transaction = _create_failed_transaction(schedule, refusal.message)
+
+
+@make_idempotent(Transaction)
+def _pay_run(*, user: User, idempotency_key: UUID, schedule: Schedule) -> Transaction:
+    return pay_schedule(schedule=schedule, idempotency_key=idempotency_key)
 
 
 def _create_failed_transaction(schedule: Schedule, reason: str) -> Transaction:

@@ -3,6 +3,7 @@
 from uuid import UUID
 
 from dito.accounts.models import User
+from dito.accounts.selectors import lock_open_account
 from dito.contacts.models import Contact
 from dito.core.errors import RefusalError
 from dito.core.idempotency import make_idempotent
@@ -20,6 +21,7 @@ CLOSED_MEMBER_TAB_NAME = "Shared expenses"
 def create_tab(
     *, user: User, idempotency_key: UUID, name: str, currency: str, contact_ids: list[UUID]
 ) -> Tab:
+    lock_open_account(user)
     contacts = lock_invitees(user=user, contact_ids=contact_ids)
     return open_tab(user=user, name=name, currency=currency, contacts=contacts).tab
 

@@ -1,6 +1,7 @@
 """Repayments. Each route ends in `_record_repayment`, so a payment reduces a net once."""
 
 from collections import Counter
+from typing import Any
 from uuid import UUID, uuid4
 
 from django.utils import timezone
@@ -9,7 +10,7 @@ from dito.accounts.models import User
 from dito.core.errors import RefusalError
 from dito.core.idempotency import make_idempotent
 from dito.core.money import format_money
-from dito.ledger.services import lock_balances
+from dito.ledger.services import lock_wallets
 from dito.payments.limits import check_transaction_limit, consume_daily_limit
 from dito.payments.models import MoneyRequest, ReferenceType, Transaction
 from dito.payments.pricing import redeem_price
@@ -75,10 +76,10 @@ def settle_debts(
     check_transaction_limit(amount_minor=total.source_amount_minor, currency=total.source_currency)
     # Consuming nothing locks the limit counter, which precedes balances in the lock order.
     consume_daily_limit(user=user, usd_minor=0, day=timezone.now().date())
-    lock_balances([user.id, *(payee.user.id for payee in payees)])
+    lock_wallets([(user.id, total.source_currency), *((row.user.id, currency) for row in payees)])
     for payment, payee, price in zip(payments, payees, prices, strict=True):
-        transaction = transfer_money(
-            sender=user,
+        transaction = _pay_creditor(
+            user=user,
             # A transaction's id derives from its key, and this action has several transactions.
             idempotency_key=uuid4(),
             recipient=payee,
@@ -155,6 +156,11 @@ class SettlementRequestHandler:
         return lock_tab_state(user=money_request.payer, tab_id=money_request.reference_id)
 
 
+@make_idempotent(Transaction)
+def _pay_creditor(*, user: User, idempotency_key: UUID, **transfer: Any) -> Transaction:
+    return transfer_money(sender=user, idempotency_key=idempotency_key, **transfer)
+
+
 def _record_repayment(
     state: TabState, transfer: Transfer, transaction: Transaction | None
 ) -> TabEntry:
@@ -180,4 +186,5 @@ def _record_repayment(
 
 
 def _build_note(state: TabState) -> str:
-    return f"Settling up: {state.tab.name}"
+    # A generated name lists people, and a note outlives the erasure of their accounts.
+    return "Settling up" if state.tab.has_generated_name else f"Settling up: {state.tab.name}"

@@ -9,6 +9,7 @@ from django.utils import timezone
 from dev.factories import create_sample_card, create_sample_contact, fund_wallet
 from dev.identity import draw_sample_id, draw_sample_selfie
 from dev.pix.codes import build_static_payload
+from dev.tab_client import TabClient
 from dev.testing import create_client, get_balances, post_action
 from dito.accounts.models import KycStatus, User
 from dito.accounts.services import create_user, mark_user_verified
@@ -125,3 +126,15 @@ def test_email_can_open_a_new_account(request_deletion, user):
     request_deletion()
 
     assert create_user(email=user.email).id != user.id
+
+
+def test_settlement_note_keeps_no_name_from_a_generated_tab_name(
+    request_deletion, user, api, contact, contact_api
+):
+    fund_wallet(user=user, currency="USD", amount_minor=5_00)
+    payee = create_sample_contact(owner=contact.counterparty, name="Z", counterparty=user)
+    split = {"contactIds": [payee.id], "amountMinor": 10_00, "currency": "USD"}
+    TabClient(user, api, post_action(contact_api, "/splits", **split).json()["tabId"]).settle()
+
+    assert request_deletion()["isClosed"]
+    assert "Zelda" not in contact_api.get("/transactions").text

@@ -271,3 +271,13 @@ def test_dev_job_runs_only_the_named_users_schedules(create_schedule, api, user)
 
     api.post("/dev/jobs/recurring", job | {"userId": user.id})
     assert list_outcomes(path) == [("2030-01-31", "completed")]
+
+
+def test_key_of_a_run_resolves_to_its_payment(api, create_schedule, run_job):
+    create_schedule()
+    run_job("2030-01-31 09:00")
+    payment = api.get("/transactions?type=send").json()["results"][0]
+
+    resolution = api.post("/actions/resolve", {"idempotencyKey": payment["idempotencyKey"]})
+
+    assert resolution.json() == {"status": "applied", "transaction": payment}

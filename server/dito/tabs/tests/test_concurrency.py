@@ -2,7 +2,9 @@ from functools import partial
 
 import pytest
 
-from dev.testing import get_balances, post_action, run_concurrently
+from dev.factories import create_sample_contact, fund_wallet
+from dev.tab_client import TabClient
+from dev.testing import get_balances, post_action, run_concurrently, run_interleaved
 from dito.ledger.reconciliation import find_mismatches
 
 pytestmark = pytest.mark.django_db(transaction=True)
@@ -72,3 +74,24 @@ def test_settlement_of_two_creditors_does_not_deadlock_with_sends(sam, alex, mar
 
     for _ in range(5):
         assert get_statuses(calls) == [201] * 4
+
+
+def test_settlement_does_not_deadlock_with_a_creditors_first_credit(sam, alex, maria):
+    first, second = sorted([alex, maria], key=lambda member: member.user.id)
+    for member in (sam, second):
+        fund_wallet(user=member.user, currency="EUR", amount_minor=50_00)
+    contact_ids = [contact.id for contact in sam.user.contacts.all()]
+    tab = post_action(sam.api, "/tabs", name="Lisbon", currency="EUR", contactIds=contact_ids)
+    debtor = TabClient(sam.user, sam.api, tab.json()["id"])
+    for member in (first, second):
+        TabClient(member.user, member.api, debtor.tab_id).add_expense(30_00, currency="EUR")
+    payee = create_sample_contact(owner=second.user, counterparty=first.user)
+    send = {"type": "send", "contactId": payee.id, "amountMinor": 1_00, "currency": "EUR"}
+
+    responses = run_interleaved(
+        partial(debtor.settle, debtor.preview_settlement()),
+        partial(post_action, second.api, "/transactions", **send),
+        pause_before='INSERT INTO "ledger_posting"',
+    )
+
+    assert [response.status_code for response in responses] == [201, 201]

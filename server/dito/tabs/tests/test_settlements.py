@@ -231,3 +231,14 @@ class TestCash:
         sam.post(f"/entries/{repayment['id']}/delete")
 
         assert sam.get_nets() == [60_00, -30_00, -30_00]
+
+
+def test_key_shown_on_a_settlement_payment_cannot_pay_again(sam, alex, friends):
+    alex.add_expense(30_00)
+    sam.settle()
+    key = sam.api.get("/transactions").json()["results"][0]["idempotencyKey"]
+    send = {"type": "send", "contactId": friends[0].id, "amountMinor": 1_00, "currency": "USD"}
+
+    response = post_action(sam.api, "/transactions", idempotencyKey=key, **send)
+
+    assert response.json()["code"] == "idempotency_key_reused"
