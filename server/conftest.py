@@ -58,3 +58,8 @@ def push_service():
 @pytest.fixture
 def unreachable_redis(settings, tmp_path):
     settings.REDIS_URL = f"unix://{tmp_path}/missing.sock"
+
+
+@pytest.fixture
+def unlimited_throttles(settings):
+    settings.THROTTLE_RATES = dict.fromkeys(settings.THROTTLE_RATES, (10**9, 60))
