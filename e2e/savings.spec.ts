@@ -48,7 +48,7 @@ test('the terms open from the server', async ({ page }) => {
 test('an ineligible user can still withdraw', async ({ page }) => {
   const sam = await createUser({ savingsMinor: 250_00, savingsEligible: false });
   await signIn(page, sam, '/savings');
-  await expect(page.getByText("Savings isn't available for your account.")).toBeVisible();
+  await expect(page.getByText('Savings isn’t available for your account.')).toBeVisible();
 
   await page.getByRole('button', { name: 'Withdraw' }).click();
   await page.getByRole('button', { name: 'Use all' }).click();

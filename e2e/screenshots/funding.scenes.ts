@@ -20,7 +20,7 @@ test('first card', async ({ page, capture }) => {
   await page.getByRole('button', { name: 'Link card' }).click();
   await capture('card-form-invalid');
   await submitCardForm(page, SAMPLE_CARDS.cannotBeLinked);
-  await expect(page.getByText(/Your bank didn't accept/)).toBeVisible();
+  await expect(page.getByText(/Your bank didn’t accept/)).toBeVisible();
   await capture('card-refused');
 });
 

@@ -38,7 +38,7 @@ class FakeCardGateway:
 
     def tokenize_card(self, *, reference: str, card: CardDetails) -> TokenizedCard:
         if card.number == SampleCard.CANNOT_BE_LINKED:
-            raise CardRefusedError("Your bank didn't accept these card details.")
+            raise CardRefusedError("Your bank didn’t accept these card details.")
         sample = next((s for s in SampleCard if s == card.number), SampleCard.SUCCEEDS)
         brand = BRANDS_BY_FIRST_DIGIT.get(card.number[0], CardBrand.OTHER)
         return TokenizedCard(f"{sample.name}:{reference}", brand)

@@ -15,7 +15,7 @@ class FakeIdentityVerifier:
         if "timeout" in words:
             raise TimeoutError(f"the provider did not answer: reference={applicant.reference}")
         if "reject" in words:
-            return Verdict(Outcome.REJECTED, "The name on your ID doesn't match the one you gave.")
+            return Verdict(Outcome.REJECTED, "The name on your ID doesn’t match the one you gave.")
         if "review" in words:
             return Verdict(Outcome.MANUAL_REVIEW, "The selfie is a weak match for the ID.")
         return Verdict(Outcome.VERIFIED)

@@ -34,7 +34,7 @@ CHARGE_KEY = "mercado@pix.example"
 CHARGE_BRL_MINOR = 42_90
 CHARGE_LIFETIME = timedelta(days=1)
 REFUND_PERCENTAGES = {REFUND_KEY: 100, PARTIAL_REFUND_KEY: 50}
-REJECTION_REASON = "The payee's bank declined this payment. Your money is back in your balance."
+REJECTION_REASON = "The payee’s bank declined this payment. Your money is back in your balance."
 INSTITUTION_CODE = "99999999"
 INSTITUTION_NAME = "Banco Exemplo"
 

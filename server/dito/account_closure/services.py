@@ -72,7 +72,7 @@ def _record_request(*, user: User, idempotency_key: UUID) -> DeletionRequest:
             user=user,
             category=NotificationCategory.ACCOUNT,
             title="You asked us to delete your account",
-            body="It closes once it's empty. Until then you can change your mind.",
+            body="It closes once it’s empty. Until then you can change your mind.",
             link="/profile/delete",
         )
     return DeletionRequest.objects.create(user=user)

@@ -19,7 +19,7 @@ def send_code_email(*, email: str, code: str, lifetime: timedelta) -> None:
         text=(
             f"Enter this code in Dito within {minutes} minutes. "
             "Nobody from Dito will ever ask you for it. "
-            "If you didn't try to sign in, you can ignore this email."
+            "If you didn’t try to sign in, you can ignore this email."
         ),
     )
 
@@ -32,7 +32,7 @@ def send_new_device_email(session: DeviceSession) -> None:
         text=(
             f"{session.device_name} signed in to your account on "
             f"{signed_in_at:%d %B at %H:%M %Z}. "
-            "If that wasn't you, open Profile, then Devices, and sign it out."
+            "If that wasn’t you, open Profile, then Devices, and sign it out."
         ),
     )
 

@@ -45,14 +45,14 @@ class HandleField(serializers.CharField):
 
 def validate_time_zone(time_zone: str) -> None:
     if time_zone not in TIME_ZONES:
-        raise serializers.ValidationError("That time zone isn't recognised.")
+        raise serializers.ValidationError("That time zone isn’t recognised.")
 
 
 def validate_locale(locale: str) -> None:
     try:
         Locale.parse(locale, sep="-")
     except (ValueError, UnknownLocaleError) as error:
-        raise serializers.ValidationError("That language isn't recognised.") from error
+        raise serializers.ValidationError("That language isn’t recognised.") from error
 
 
 class UserSerializer(ApiSerializer):

@@ -50,7 +50,7 @@ def send_sign_in_code(*, email: str) -> None:
         logger.error("sign-in email was not sent: error=%s", type(error).__name__)
         raise RefusalError(
             "email_unavailable",
-            "We couldn't send the email. Check the address and try again.",
+            "We couldn’t send the email. Check the address and try again.",
             status=HTTPStatus.SERVICE_UNAVAILABLE,
         ) from error
 
@@ -73,7 +73,7 @@ def _consume_code(email: str, code: str) -> RefusalError | None:
     if not constant_time_compare(stored_code.code_hash, _hash_code(email, code)):
         stored_code.attempt_count += 1
         stored_code.save(update_fields=["attempt_count"])
-        return _build_refusal("code_incorrect", "That code isn't right. Check the latest email.")
+        return _build_refusal("code_incorrect", "That code isn’t right. Check the latest email.")
     stored_code.delete()
     return None
 

@@ -90,9 +90,9 @@ def list_suggestions(*, user: User) -> list[Option]:
         *([f"Split 90 {source_name} with {' and '.join(names)}"] if names else []),
         *(["Who owes what?"] if list_tabs(user=user).exists() else []),
         "How much did I spend this month?" if held else "How do I add funds?",
-        f"What's 100 {source_name} in {format_currency_name(target)}?",
-        "What's my balance?",
-        "What's the savings rate?",
+        f"What’s 100 {source_name} in {format_currency_name(target)}?",
+        "What’s my balance?",
+        "What’s the savings rate?",
     ]
     return [create_option(text) for text in texts[:SUGGESTION_COUNT]]
 

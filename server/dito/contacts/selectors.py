@@ -39,7 +39,7 @@ def get_recipient(contact: Contact) -> Person:
     if contact.counterparty is None:
         raise RefusalError("recipient_not_on_dito", f"{contact.name} is not on Dito yet.")
     if not contact.is_payable:
-        raise RefusalError("recipient_unavailable", f"{contact.name} can't be paid on Dito.")
+        raise RefusalError("recipient_unavailable", f"{contact.name} can’t be paid on Dito.")
     return Person(contact.name, contact.counterparty)
 
 
@@ -52,7 +52,7 @@ def find_counterparty(*, user: User, handle: str = "", email: str = "") -> User 
     """Return the verified account with `handle` or `email`. An unknown handle is refused."""
     enforce_throttle(scope="lookup", subject=user.id)
     if handle == user.handle or email == user.email:
-        raise RefusalError("contact_is_self", "That's your own account.", field="identifier")
+        raise RefusalError("contact_is_self", "That’s your own account.", field="identifier")
     accounts = User.objects.filter(kyc_status=KycStatus.VERIFIED, is_active=True)
     counterparty = accounts.filter(Q(handle=handle) if handle else Q(email=email)).first()
     if handle and counterparty is None:

@@ -16,7 +16,7 @@ from dito.core.errors import RefusalError
 
 logger = logging.getLogger(__name__)
 
-NOT_FOUND_BODY = {"code": "not_found", "message": "We couldn't find that."}
+NOT_FOUND_BODY = {"code": "not_found", "message": "We couldn’t find that."}
 
 
 def handle_exception(error: Exception, context: dict[str, Any]) -> Response | None:

@@ -13,7 +13,7 @@ def load_provider(class_path: str) -> Any:
     if not class_path:
         raise RefusalError(
             "provider_unavailable",
-            "This isn't available right now. Try again later.",
+            "This isn’t available right now. Try again later.",
             status=HTTPStatus.SERVICE_UNAVAILABLE,
         )
     return import_string(class_path)()

@@ -77,7 +77,7 @@ class AmountField(serializers.IntegerField):
 
 
 class CurrencyField(serializers.ChoiceField):
-    default_error_messages = {"invalid_choice": "Dito doesn't support that currency."}
+    default_error_messages = {"invalid_choice": "Dito doesn’t support that currency."}
 
     def __init__(self, **kwargs: Any) -> None:
         super().__init__(choices=Currency.values, **kwargs)

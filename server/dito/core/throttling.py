@@ -40,7 +40,7 @@ def enforce_throttle(*, scope: str, subject: object, requires_redis: bool = Fals
         if requires_redis:
             raise RefusalError(
                 "service_unavailable",
-                "This isn't available right now. Try again in a moment.",
+                "This isn’t available right now. Try again in a moment.",
                 status=HTTPStatus.SERVICE_UNAVAILABLE,
             ) from error
         return

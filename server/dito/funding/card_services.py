@@ -30,7 +30,7 @@ def link_card(*, user: User, idempotency_key: UUID, details: CardDetails) -> Car
     except ProviderTimeoutError:
         raise RefusalError(
             "provider_timeout",
-            "We couldn't reach your bank. Try again in a moment.",
+            "We couldn’t reach your bank. Try again in a moment.",
             status=HTTPStatus.SERVICE_UNAVAILABLE,
         ) from None
     return _save_card(
@@ -50,7 +50,7 @@ def remove_card(*, user: User, card_id: UUID) -> None:
     if card.payments.filter(transaction__status=TransactionStatus.PENDING).exists():
         raise RefusalError(
             "card_in_use",
-            "A payment with this card is still pending. Remove it when that's done.",
+            "A payment with this card is still pending. Remove it when that’s done.",
             status=HTTPStatus.CONFLICT,
         )
     card.is_removed = True

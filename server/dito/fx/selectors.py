@@ -15,7 +15,7 @@ USD_RATE = CurrencyRate(Currency.USD, Decimal(1), 0)
 
 class RateUnavailableError(RefusalError):
     def __init__(self, currency: str) -> None:
-        super().__init__("rate_unavailable", f"There's no exchange rate for {currency} right now.")
+        super().__init__("rate_unavailable", f"There’s no exchange rate for {currency} right now.")
 
 
 def get_current_rates() -> dict[str, CurrencyRate]:

@@ -14,7 +14,7 @@ from dito.notifications.events import publish_change
 from dito.notifications.models import NotificationCategory
 from dito.notifications.services import notify_user
 
-DEFAULT_REJECTION_REASON = "We couldn't confirm your identity from these details."
+DEFAULT_REJECTION_REASON = "We couldn’t confirm your identity from these details."
 
 
 @transaction.atomic
@@ -67,7 +67,7 @@ def _approve_submission(submission: Submission) -> None:
     notify_user(
         user=user,
         category=NotificationCategory.ACCOUNT,
-        title="You're verified",
+        title="You’re verified",
         body="Add funds to start sending, saving and paying.",
         link="/add-funds",
     )
@@ -82,7 +82,7 @@ def _reject_submission(submission: Submission, reason: str) -> None:
     notify_user(
         user=user,
         category=NotificationCategory.ACCOUNT,
-        title="We couldn't verify you",
+        title="We couldn’t verify you",
         body=submission.rejection_reason,
         link="/onboarding",
     )

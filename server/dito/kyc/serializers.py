@@ -17,7 +17,7 @@ class PhotoField(serializers.FileField):
     """Validates to the bytes of a JPEG with no metadata."""
 
     default_error_messages = {
-        "not_a_photo": "That file isn't a photo we can read. Use a JPEG, PNG or WebP.",
+        "not_a_photo": "That file isn’t a photo we can read. Use a JPEG, PNG or WebP.",
         "too_large": "That photo is too large. The limit is 5 MB and 25 megapixels.",
     }
 

@@ -59,9 +59,9 @@ def _check_can_submit(user: User) -> None:
         raise RefusalError("account_closed", "This account is closed.", status=HTTPStatus.CONFLICT)
     if user.kyc_status == KycStatus.VERIFIED:
         raise RefusalError(
-            "kyc_already_verified", "You're already verified.", status=HTTPStatus.CONFLICT
+            "kyc_already_verified", "You’re already verified.", status=HTTPStatus.CONFLICT
         )
     if user.kyc_status == KycStatus.PENDING:
         raise RefusalError(
-            "kyc_pending", "We're still checking your details.", status=HTTPStatus.CONFLICT
+            "kyc_pending", "We’re still checking your details.", status=HTTPStatus.CONFLICT
         )

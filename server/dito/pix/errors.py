@@ -14,7 +14,7 @@ class InvalidCodeError(RefusalError):
 class InvalidKeyError(RefusalError):
     def __init__(self) -> None:
         super().__init__(
-            "pix_key_invalid", "That isn't a Pix key. Check it and try again.", field="pixKey"
+            "pix_key_invalid", "That isn’t a Pix key. Check it and try again.", field="pixKey"
         )
 
 
@@ -34,6 +34,6 @@ class GatewayUnreachableError(RefusalError):
     def __init__(self) -> None:
         super().__init__(
             "provider_unavailable",
-            "Pix isn't responding right now. Try again in a moment.",
+            "Pix isn’t responding right now. Try again in a moment.",
             status=HTTPStatus.SERVICE_UNAVAILABLE,
         )

@@ -23,7 +23,7 @@ def get_payable_amount(parse: PixParse, requested_brl_minor: int | None) -> int:
         raise RefusalError("pix_amount_required", "Enter an amount.", field="brlMinor")
     if parse.is_amount_fixed and brl_minor != parse.brl_minor:
         raise RefusalError(
-            "pix_amount_fixed", "The amount of this code can't be changed.", field="brlMinor"
+            "pix_amount_fixed", "The amount of this code can’t be changed.", field="brlMinor"
         )
     return brl_minor
 

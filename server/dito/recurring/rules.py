@@ -33,7 +33,7 @@ def get_retryable_run(schedule: Schedule) -> Run:
     """Return the last run if it failed, or refuse."""
     if schedule.last_run is None or schedule.last_run.status != RunStatus.FAILED:
         raise RefusalError(
-            "run_not_failed", "There's no failed transfer to send.", status=HTTPStatus.CONFLICT
+            "run_not_failed", "There’s no failed transfer to send.", status=HTTPStatus.CONFLICT
         )
     return schedule.last_run
 
@@ -52,5 +52,5 @@ def _check_dates(user: User, recurrence: Recurrence) -> None:
         )
     if recurrence.end_date and recurrence.end_date < recurrence.start_date:
         raise RefusalError(
-            "end_date_invalid", "The end date can't be before the start date.", field="endDate"
+            "end_date_invalid", "The end date can’t be before the start date.", field="endDate"
         )

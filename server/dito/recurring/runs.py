@@ -38,7 +38,7 @@ def run_schedules(*, schedule_ids: Iterable[UUID], now: datetime) -> None:
 def pay_schedule(*, schedule: Schedule, idempotency_key: UUID) -> Transaction:
     """Make one payment of the locked `schedule`, inside the caller's transaction."""
     if not schedule.user.is_verified:
-        raise RefusalError("verification_required", "Your account can't send money right now.")
+        raise RefusalError("verification_required", "Your account can’t send money right now.")
     return transfer_money(
         sender=schedule.user,
         idempotency_key=idempotency_key,
@@ -120,7 +120,7 @@ def _notify_outcome(schedule: Schedule, run: Run) -> None:
     if run.status == RunStatus.COMPLETED:
         title, body = f"Sent {payment}", f"Your {schedule.frequency} transfer went through."
     else:
-        title, body = f"Couldn't send {payment}", f"{run.failure_reason.removesuffix('.')}."
+        title, body = f"Couldn’t send {payment}", f"{run.failure_reason.removesuffix('.')}."
     if schedule.next_run:
         body += f" The next one is on {schedule.next_run:%B} {schedule.next_run.day}."
     else:

@@ -19,4 +19,4 @@ def check_deposit_allowed(*, user: User) -> None:
 
 def check_withdrawal_covered(*, user: User, amount_minor: int) -> None:
     if amount_minor > get_savings_balance_minor(user=user):
-        raise RefusalError("insufficient_savings", "That's more than you have in savings.")
+        raise RefusalError("insufficient_savings", "That’s more than you have in savings.")

@@ -93,9 +93,9 @@ def find_ineligibility(*, user: User) -> RefusalError | None:
     if not user.is_verified:
         return RefusalError("verification_required", "Verify your identity to start saving.")
     if not user.savings_eligible:
-        return RefusalError("savings_ineligible", "Savings isn't available for your account.")
+        return RefusalError("savings_ineligible", "Savings isn’t available for your account.")
     if ExcludedCountry.objects.filter(code=user.country).exists():
-        return RefusalError("savings_ineligible", "Savings isn't available in your country.")
+        return RefusalError("savings_ineligible", "Savings isn’t available in your country.")
     return None
 
 

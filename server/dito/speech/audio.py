@@ -46,7 +46,7 @@ def decode_audio(content: bytes) -> FloatArray:
                     )
     except (av.FFmpegError, OSError, ValueError) as error:
         raise RefusalError(
-            "audio_invalid", "That recording couldn't be read. Try again, or type your message."
+            "audio_invalid", "That recording couldn’t be read. Try again, or type your message."
         ) from error
     return np.concatenate(chunks)
 

@@ -21,6 +21,6 @@ def transcribe_recording(*, user: User, content: bytes) -> Transcript:
     words = recognize_words(samples, vocabulary=vocabulary, prompt=prompt)
     if not words:
         raise RefusalError(
-            "no_speech", "Dito didn't hear anything. Try again, closer to the microphone."
+            "no_speech", "Dito didn’t hear anything. Try again, closer to the microphone."
         )
     return build_transcript(words)

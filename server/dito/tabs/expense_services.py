@@ -147,7 +147,7 @@ def set_entry_deleted(
     entry = get_entry(member=state.actor, entry_id=entry_id)
     is_expense = entry.kind == EntryKind.EXPENSE
     if not (state.can_delete(entry) if is_deleted else is_expense):
-        raise RefusalError("entry_not_changeable", "You can't change this repayment.")
+        raise RefusalError("entry_not_changeable", "You can’t change this repayment.")
     if entry.is_deleted == is_deleted:
         return entry
     old_effects = calculate_net_effects(entry, list_shares(entry))
@@ -177,7 +177,7 @@ def set_share_disputed(
     shares = list_shares(expense)
     own_share = next((share for share in shares if share.member_id == state.actor.id), None)
     if own_share is None or expense.payer_id == state.actor.id:
-        raise RefusalError("nothing_to_dispute", "You don't owe anything for this expense.")
+        raise RefusalError("nothing_to_dispute", "You don’t owe anything for this expense.")
     if own_share.is_disputed == is_disputed:
         return expense
     old_effects = calculate_net_effects(expense, shares)

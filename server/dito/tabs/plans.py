@@ -126,7 +126,7 @@ def check_payments_supported(
         if not is_transfer_supported(nets, transfer):
             raise RefusalError(
                 "amount_exceeds_debt",
-                "That's more than is owed now. Check the latest balances.",
+                "That’s more than is owed now. Check the latest balances.",
                 status=HTTPStatus.CONFLICT,
             )
         nets = apply_transfer(nets, transfer)

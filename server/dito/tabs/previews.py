@@ -107,7 +107,7 @@ def preview_settlement(
     state = get_tab_state(user=user, tab_id=tab_id)
     payments = payments or plan_own_payments(state)
     if not payments:
-        refusal = RefusalError("nothing_to_settle", "You don't owe anyone on Dito in this tab.")
+        refusal = RefusalError("nothing_to_settle", "You don’t owe anyone on Dito in this tab.")
         return SettlementPreview(Price(0, state.tab.currency), refusal=refusal, payments=[])
     payment_previews = [
         PaymentPreview(

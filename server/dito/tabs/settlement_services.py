@@ -98,7 +98,7 @@ def request_settlement(*, user: User, idempotency_key: UUID, tab_id: UUID) -> Ta
     state = lock_tab_state(user=user, tab_id=tab_id)
     transfers = [step.transfer for step in get_plan(state).steps if step.can_request]
     if not transfers:
-        raise RefusalError("nothing_to_request", "There's nothing more to request in this tab.")
+        raise RefusalError("nothing_to_request", "There’s nothing more to request in this tab.")
     max_transfer_minor = get_max_transfer_minor(state.tab.currency)
     for transfer in transfers:
         cancel_requests_between(state, debtor_id=transfer.debtor_id, creditor_id=state.actor.id)

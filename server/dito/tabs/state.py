@@ -38,7 +38,7 @@ class TabState:
 
     def get_member(self, member_id: UUID) -> Member:
         if member_id not in self.members:
-            raise RefusalError("member_not_found", "That person isn't in this tab.")
+            raise RefusalError("member_not_found", "That person isn’t in this tab.")
         return self.members[member_id]
 
     def get_name(self, member: Member) -> str:

@@ -152,9 +152,9 @@ def _describe_transaction(user: User, transaction: Transaction, wallet: Wallet) 
     day = format_on_day(_get_local_date(user, transaction), today=wallet.parsing.today)
     text = f"{format_money(transaction.total_minor, transaction.currency)} {day}"
     if transaction.status == TransactionStatus.PENDING:
-        return f"{text}, and it's still pending"
+        return f"{text}, and it’s still pending"
     is_completed = transaction.status == TransactionStatus.COMPLETED
-    return text if is_completed else f"{text}, but it didn't go through"
+    return text if is_completed else f"{text}, but it didn’t go through"
 
 
 def _create_transaction_row(user: User, transaction: Transaction, wallet: Wallet) -> AmountRow:

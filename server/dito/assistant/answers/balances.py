@@ -35,7 +35,7 @@ def answer_balance(user: User, question: Question, wallet: Wallet) -> Reply:
     text = f"You have {join_words(amounts)}."
     total = get_balance_summary(user=user)["total"] if len(rows) > 1 else None
     if total is not None:
-        text += f" That's {format_money(total['amount_minor'], total['currency'])} in total."
+        text += f" That’s {format_money(total['amount_minor'], total['currency'])} in total."
     return Reply(ReplyKind.ANSWER, text, rows=tuple(rows), link=Link("Open Home", "/"))
 
 
@@ -61,7 +61,7 @@ def _answer_currency_balances(question: Question, wallet: Wallet) -> Reply:
         for code in (held_dollars if currency.is_generic and held_dollars else [currency.code])
     ]
     if unsupported := [code for code in codes if code not in Currency.values]:
-        return Reply(ReplyKind.ANSWER, f"Dito doesn't hold {format_currency_name(unsupported[0])}.")
+        return Reply(ReplyKind.ANSWER, f"Dito doesn’t hold {format_currency_name(unsupported[0])}.")
     rows = tuple(_create_balance_row(code, wallet) for code in dict.fromkeys(codes))
     amounts = join_words(format_money(row.amount_minor, row.currency) for row in rows)
     link = Link(f"Open {format_currency_name(codes[0])}", f"/currency/{codes[0]}")

@@ -53,12 +53,12 @@ def _summarize_debts(rows: list[AmountRow], name: str) -> str:
         (owed if row.amount_minor > 0 else owing)[row.currency] += abs(row.amount_minor)
     clauses = []
     if owed:
-        subject = f"{name} owes you" if name else "you're owed"
+        subject = f"{name} owes you" if name else "you’re owed"
         clauses.append(f"{subject} {format_totals(owed)}")
     if owing:
         clauses.append(f"you owe {f'{name} ' if name else ''}{format_totals(owing)}")
     if not clauses:
-        return f"You and {name} are settled up" if name else "You're all settled up"
+        return f"You and {name} are settled up" if name else "You’re all settled up"
     return capitalize_first(", and ".join(clauses))
 
 

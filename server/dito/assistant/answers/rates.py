@@ -36,7 +36,7 @@ def answer_exchange_rate(user: User, question: Question, wallet: Wallet) -> Repl
     rows = tuple(_create_rate_row(pair, amount_minor) for pair in pairs)
     amount = format_money(amount_minor, source)
     if len(pairs) != 1:
-        text = f"Here's what {amount} buys right now, before fees."
+        text = f"Here’s what {amount} buys right now, before fees."
         return Reply(ReplyKind.ANSWER, text, rows=rows, link=Link("Open Exchange", "/exchange"))
     conversion = pairs[0].calculate_conversion(amount_minor, "from")
     text = (
@@ -72,7 +72,7 @@ def answer_savings_rate(user: User, question: Question, wallet: Wallet) -> Reply
             format_money(amount_minor, Currency.USD)
             for amount_minor in (savings.earned_minor, savings.accrued_minor)
         )
-        sentences.append(f"You've been paid {earned} in interest, and {accrued} has accrued since.")
+        sentences.append(f"You’ve been paid {earned} in interest, and {accrued} has accrued since.")
         credit_day = f"Paid {format_on_day(savings.next_credit_date, today=today)}"
         rows = (
             AmountRow("Savings", savings.balance_minor, Currency.USD, link="/savings"),

@@ -26,7 +26,7 @@ def resolve_value(amount: Amount | None, *, question: str) -> Decimal:
             SlotName.AMOUNT, f"The amount must be above zero. {question}"
         )
     if amount.value > MAX_AMOUNT:
-        raise ClarificationNeededError(SlotName.AMOUNT, f"That's over your limit. {question}")
+        raise ClarificationNeededError(SlotName.AMOUNT, f"That’s over your limit. {question}")
     return amount.value
 
 
@@ -44,7 +44,7 @@ def resolve_named_currency(currency: Currency, wallet: Wallet, slot: SlotName) -
     if currency.code not in SUPPORTED_CURRENCIES:
         raise ClarificationNeededError(
             slot,
-            f"Dito doesn't support {format_currency_name(currency.code)}. Which currency instead?",
+            f"Dito doesn’t support {format_currency_name(currency.code)}. Which currency instead?",
             options=create_currency_options(SUPPORTED_CURRENCIES),
         )
     held_dollars = [code for code in DOLLAR_CODES if code in wallet.balances_minor]
@@ -95,5 +95,5 @@ def _create_amount_error(amount: Amount, question: str) -> ClarificationNeededEr
     elif options:
         text = f"Do you mean {' or '.join(option.label for option in options)}?"
     else:
-        text = f"I couldn't read one exact amount in that. {question}"
+        text = f"I couldn’t read one exact amount in that. {question}"
     return ClarificationNeededError(SlotName.AMOUNT, text, options=options)

@@ -27,11 +27,11 @@ def resolve_person(person: Person, contacts: NameIndex) -> NamedRecord:
         raise ClarificationNeededError(SlotName.RECIPIENT, text, options=options)
     link = Link(f"Add {name} as a contact", f"/contacts/new?{urlencode({'name': name})}")
     if not candidates:
-        text = f"“{name}” isn't in your contacts. Add them first, or name someone else."
+        text = f"“{name}” isn’t in your contacts. Add them first, or name someone else."
     elif len(candidates) == 1:
-        text = f"“{name}” isn't in your contacts. Did you mean {candidates[0].name}?"
+        text = f"“{name}” isn’t in your contacts. Did you mean {candidates[0].name}?"
     else:
-        text = f"“{name}” isn't in your contacts. Did you mean one of these?"
+        text = f"“{name}” isn’t in your contacts. Did you mean one of these?"
     raise ClarificationNeededError(SlotName.RECIPIENT, text, options=options, link=link)
 
 

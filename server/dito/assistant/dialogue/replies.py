@@ -12,38 +12,38 @@ CAPABILITIES = (
 )
 EXAMPLE_OPTIONS = (
     Option("Send money", "Send money"),
-    Option("My balances", "What's my balance?"),
+    Option("My balances", "What’s my balance?"),
     Option("Recent activity", "Show my recent transactions"),
 )
 
 UNSUPPORTED = Reply(
-    ReplyKind.UNSUPPORTED, f"I can't help with that. {CAPABILITIES}", options=EXAMPLE_OPTIONS
+    ReplyKind.UNSUPPORTED, f"I can’t help with that. {CAPABILITIES}", options=EXAMPLE_OPTIONS
 )
 NOT_AN_INSTRUCTION = Reply(
     ReplyKind.UNSUPPORTED,
-    f"I didn't read that as an instruction, so I haven't prepared anything. {CAPABILITIES}",
+    f"I didn’t read that as an instruction, so I haven’t prepared anything. {CAPABILITIES}",
     options=EXAMPLE_OPTIONS,
 )
 PROPOSAL_UNCHANGED = Reply(
     ReplyKind.UNSUPPORTED,
-    "I didn't follow that, so the card above hasn't changed. "
+    "I didn’t follow that, so the card above hasn’t changed. "
     "You can give me a new amount, currency or person, or say “never mind”.",
 )
-TOO_LONG = Reply(ReplyKind.UNSUPPORTED, "That's a lot at once. Try one or two short sentences.")
+TOO_LONG = Reply(ReplyKind.UNSUPPORTED, "That’s a lot at once. Try one or two short sentences.")
 GREETING = Reply(ReplyKind.ANSWER, f"Hi! {CAPABILITIES}", options=EXAMPLE_OPTIONS)
-THANKS = Reply(ReplyKind.ANSWER, "You're welcome.")
-CANCELLED = Reply(ReplyKind.ANSWER, "Okay, I've cancelled that. No money moved.")
-NOTHING_PREPARED = Reply(ReplyKind.ANSWER, "Okay. I haven't prepared anything.")
+THANKS = Reply(ReplyKind.ANSWER, "You’re welcome.")
+CANCELLED = Reply(ReplyKind.ANSWER, "Okay, I’ve cancelled that. No money moved.")
+NOTHING_PREPARED = Reply(ReplyKind.ANSWER, "Okay. I haven’t prepared anything.")
 NOTHING_TO_CANCEL = Reply(
     ReplyKind.ANSWER,
-    "There's nothing waiting here to cancel. A payment you already confirmed is in Activity.",
+    "There’s nothing waiting here to cancel. A payment you already confirmed is in Activity.",
     link=Link("Open Activity", "/activity"),
 )
 CONFIRM_ON_CARD = Reply(
     ReplyKind.ANSWER, "Tap Confirm on the card to review it. I never move money from a message."
 )
 NOTHING_TO_CONFIRM = Reply(
-    ReplyKind.ANSWER, "There's nothing waiting for you to confirm.", options=EXAMPLE_OPTIONS
+    ReplyKind.ANSWER, "There’s nothing waiting for you to confirm.", options=EXAMPLE_OPTIONS
 )
 OTHER_ACCOUNT = Reply(
     ReplyKind.UNSUPPORTED,
@@ -61,7 +61,7 @@ UNEQUAL_SPLIT = Reply(
 SCREENS = {
     Screen.ADD_FUNDS: ("You can add funds from a card.", "Add funds", "/add-funds"),
     Screen.WITHDRAW: ("You can withdraw to a linked card.", "Withdraw", "/withdraw"),
-    Screen.NEW_CONTACT: ("You'll need their handle or email.", "Add a contact", "/contacts/new"),
+    Screen.NEW_CONTACT: ("You’ll need their handle or email.", "Add a contact", "/contacts/new"),
     Screen.CONTACTS: ("Here are your contacts.", "Open Contacts", "/contacts"),
     Screen.TABS: ("You can start and manage tabs in Tabs.", "Open Tabs", "/tabs"),
     Screen.RECURRING: (
@@ -81,7 +81,7 @@ SCREENS = {
         "Get a quote",
         "/exchange",
     ),
-    Screen.PROFILE: ("You'll find that in your profile.", "Open Profile", "/profile"),
+    Screen.PROFILE: ("You’ll find that in your profile.", "Open Profile", "/profile"),
 }
 ACTION_DESCRIPTIONS = {
     Action.SEND: "send {amount} to {names}",
@@ -110,7 +110,7 @@ def create_confirmation_reply(instruction: Instruction) -> Reply:
 
 
 def create_order_reply(command_count: int, options: tuple[Option, ...]) -> Reply:
-    text = f"That's {command_count} payments, and I prepare one at a time. Which comes first?"
+    text = f"That’s {command_count} payments, and I prepare one at a time. Which comes first?"
     return Reply(ReplyKind.CLARIFICATION, text, options=options, pending_slot=SlotName.ACTION)
 
 

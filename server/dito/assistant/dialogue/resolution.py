@@ -122,7 +122,7 @@ def _resolve_split(action: Action, slots: Slots, wallet: Wallet) -> Instruction:
         options = (*tab_options[:2], *references.create_contact_options(records, contacts))
         raise ClarificationNeededError(SlotName.RECIPIENT, "Who shares it?", options=options)
     if not tab and slots.party_size and slots.party_size.count != len(people) + 1:
-        text = f"That's {len(people) + 1} people with you, not {slots.party_size.count}. "
+        text = f"That’s {len(people) + 1} people with you, not {slots.party_size.count}. "
         raise ClarificationNeededError(SlotName.RECIPIENT, f"{text}Who shares it? Name everyone.")
     if slots.is_user_included is False and people:
         raise ClarificationNeededError(
@@ -192,7 +192,7 @@ def _resolve_exchange(action: Action, slots: Slots, wallet: Wallet) -> Instructi
 
 def _resolve_pix(action: Action, slots: Slots, wallet: Wallet) -> Instruction:
     if slots.pix_target is None:
-        text = "What's the Pix key? You can also paste a Pix code."
+        text = "What’s the Pix key? You can also paste a Pix code."
         raise ClarificationNeededError(SlotName.PIX_KEY, text, link=Link("Scan a code", "/pix"))
     amount_minor = 0
     if slots.amount or not slots.pix_target.is_payload:

@@ -32,7 +32,7 @@ def require_immediate(slots: Slots, *, today: date, can_repeat: bool = False) ->
         or slots.has_unread_date
         or (slots.start_date and slots.start_date > today)
     ):
-        text = "I can't hold a single payment for later. Shall I prepare it for now"
+        text = "I can’t hold a single payment for later. Shall I prepare it for now"
         raise ClarificationNeededError(
             SlotName.SCHEDULE,
             f"{text}, or make it repeat?" if can_repeat else f"{text}?",
@@ -49,7 +49,7 @@ def resolve_schedule(slots: Slots, *, today: date) -> Schedule:
         text = "How often?" if frequency is None else "Transfers repeat weekly or monthly. Which?"
         raise ClarificationNeededError(SlotName.SCHEDULE, text, options=FREQUENCY_OPTIONS)
     if slots.has_unread_date:
-        text = "I couldn't read that date. Say it like “starting March 1” or “until June 30”."
+        text = "I couldn’t read that date. Say it like “starting March 1” or “until June 30”."
         raise ClarificationNeededError(SlotName.SCHEDULE, text)
     start_date = slots.start_date or today
     if frequency.first_date:

@@ -144,7 +144,7 @@ def _select_tab(user: User, instruction: Instruction) -> TabState:
         options = tuple(Option(state.tab.name, state.tab.name) for state in states)
         raise ClarificationNeededError(SlotName.TAB, "Which tab?", options=options)
     if not states:
-        text = f"You don't owe {_describe_creditors(instruction)} in your tabs."
+        text = f"You don’t owe {_describe_creditors(instruction)} in your tabs."
         raise LinkedRefusalError(text, Link("Open Tabs", "/tabs"))
     return states[0]
 
@@ -156,9 +156,9 @@ def _describe_creditors(instruction: Instruction) -> str:
 
 def _create_nothing_owed_error(instruction: Instruction, state: TabState) -> LinkedRefusalError:
     tab, net_minor = state.tab, state.actor.net_minor
-    text = f"You don't owe {_describe_creditors(instruction)} in {tab.name}."
+    text = f"You don’t owe {_describe_creditors(instruction)} in {tab.name}."
     if net_minor > 0:
         text += (
-            f" You're owed {format_money(net_minor, tab.currency)}, which you can request there."
+            f" You’re owed {format_money(net_minor, tab.currency)}, which you can request there."
         )
     return LinkedRefusalError(text, Link(f"Open {tab.name}", f"/tabs/{tab.id}"))

@@ -73,7 +73,7 @@ def test_three_digits_after_another_separator_are_refused_with_the_reason():
 
 @pytest.mark.parametrize("text", ["50 rupees", "NZ$20", "20 Argentine pesos", "0.5 btc", "₹50"])
 def test_unsupported_currency_is_never_replaced_by_the_users_own(text):
-    assert "doesn't support" in interpret(f"send Sam {text}").text
+    assert "doesn’t support" in interpret(f"send Sam {text}").text
 
 
 @given(st.integers(1, 10**10), st.sampled_from([",", "."]), st.sampled_from([",", "."]))

@@ -31,7 +31,7 @@ def test_euro_balance_matches_home(api, say, user):
 def test_total_balance_includes_savings(say, user):
     fund_savings(user=user, amount_minor=100_00)
 
-    assert say("how much do I have?")["text"].endswith("That's $600.00 in total.")
+    assert say("how much do I have?")["text"].endswith("That’s $600.00 in total.")
 
 
 def test_recent_transactions_match_activity(api, say, contact):
@@ -78,7 +78,7 @@ def test_spending_is_limited_to_the_note(api, say, contact):
 def test_debts_match_the_tab(say, tab):
     tab.add_expense(90_00)
 
-    assert say("who owes what?")["text"] == "You're owed $60.00."
+    assert say("who owes what?")["text"] == "You’re owed $60.00."
 
 
 def test_debt_to_one_person_includes_their_requests(say, user, maria, maria_tab):

@@ -23,7 +23,7 @@ def list_proposal_states(api):
 def test_history_is_newest_first(api, say):
     say("hi", "thanks")
 
-    assert [message["text"] for message in list_messages(api)[:2]] == ["You're welcome.", "thanks"]
+    assert [message["text"] for message in list_messages(api)[:2]] == ["You’re welcome.", "thanks"]
 
 
 def test_history_pages_cover_every_message_once(api, say):

@@ -148,7 +148,7 @@ def test_settlement_of_another_amount_than_is_owed_gets_no_proposal(say, maria_t
 def test_creditor_who_settles_up_is_told_what_they_can_request(say, tab):
     tab.add_expense(90_00)
 
-    assert "You're owed $60.00" in say("settle up the Rio tab")["text"]
+    assert "You’re owed $60.00" in say("settle up the Rio tab")["text"]
 
 
 def test_pix_code_without_an_amount_takes_one_next(say):

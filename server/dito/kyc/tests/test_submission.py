@@ -36,7 +36,7 @@ def test_provider_approval_verifies_the_user(submit, api):
 def test_approval_notifies_the_user(submit, user):
     submit()
 
-    assert user.notifications.get().title == "You're verified"
+    assert user.notifications.get().title == "You’re verified"
 
 
 def test_approval_links_contacts_that_invited_the_user(submit, user):
@@ -53,7 +53,7 @@ def test_provider_rejection_gives_its_reason(submit, api):
 
     verification = api.get("/kyc").json()
     assert verification["status"] == "rejected"
-    assert "doesn't match" in verification["submission"]["rejectionReason"]
+    assert "doesn’t match" in verification["submission"]["rejectionReason"]
 
 
 def test_manual_review_keeps_the_user_pending(submit, api):

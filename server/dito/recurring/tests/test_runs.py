@@ -121,7 +121,7 @@ def test_failed_run_sends_a_push(
         run_job("2030-01-31T09:00")
 
     [message] = push_service.list_messages(user.id)
-    assert message.title == "Couldn't send $150.00 to Alex"
+    assert message.title == "Couldn’t send $150.00 to Alex"
     assert message.body == "Insufficient balance. The next one is on February 28."
 
 

@@ -111,7 +111,7 @@ def test_excluded_country_is_explained(api):
 
     message = api.get("/savings").json()["ineligibilityMessage"]
 
-    assert message == "Savings isn't available in your country."
+    assert message == "Savings isn’t available in your country."
 
 
 def test_ineligible_user_can_withdraw(withdraw, user):

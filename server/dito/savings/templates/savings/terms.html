@@ -23,25 +23,25 @@
     <main>
       <h1>Savings terms</h1>
       <p>Dito · Version {{ version }}</p>
-      <p class="rate"><strong>{{ rate }}</strong> a year, variable. This is today's rate.</p>
+      <p class="rate"><strong>{{ rate }}</strong> a year, variable. This is today’s rate.</p>
 
       <h2>Who can save</h2>
-      <p>You need a verified Dito account, in a country where we offer savings. If you stop being eligible, you can't deposit any more. Your savings keep earning interest and you can still withdraw them.</p>
+      <p>You need a verified Dito account, in a country where we offer savings. If you stop being eligible, you can’t deposit any more. Your savings keep earning interest and you can still withdraw them.</p>
 
       <h2>Deposits and withdrawals</h2>
       <p>Savings are held in US dollars. Money moves between your USD balance and your savings at once, with no fee, no minimum and no notice period. One deposit or withdrawal can be up to {{ transaction_limit }}.</p>
 
       <h2>How interest is worked out</h2>
-      <p>Each day earns your closing balance times that day's yearly rate, divided by 365. A day ends at midnight UTC. For example, $1,000.00 at 5.00% earns about $0.14 a day.</p>
+      <p>Each day earns your closing balance times that day’s yearly rate, divided by 365. A day ends at midnight UTC. For example, $1,000.00 at 5.00% earns about $0.14 a day.</p>
 
       <h2>When interest is paid</h2>
-      <p>We add each month's interest to your savings on the first day of the next month, and it earns interest from then on. We pay whole cents and carry any fraction of a cent over to the next month.</p>
+      <p>We add each month’s interest to your savings on the first day of the next month, and it earns interest from then on. We pay whole cents and carry any fraction of a cent over to the next month.</p>
 
       <h2>Rate changes</h2>
       <p>The rate is variable, so it can go up or down. A new rate starts on the day after we announce it at the earliest, and never changes interest you have already earned. We show it in the app and send you a notification.</p>
 
       <h2>Closing your account</h2>
-      <p>Withdraw your savings first. If you have earned a cent or more that we haven't paid yet, your account stays open until we have paid it and you have withdrawn it. A fraction of a cent is not paid.</p>
+      <p>Withdraw your savings first. If you have earned a cent or more that we haven’t paid yet, your account stays open until we have paid it and you have withdrawn it. A fraction of a cent is not paid.</p>
 
       <h2>Changes to these terms</h2>
       <p>If these terms change, we ask you to accept the new version before your next deposit.</p>
