@@ -37,7 +37,7 @@ test('a new user signs in, verifies, adds funds and pays by asking', async ({
   await test.step('add funds', async () => {
     await page.getByRole('button', { name: 'Add funds', exact: true }).click();
     await page.getByRole('textbox', { name: 'Amount' }).fill('120');
-    await page.getByRole('button', { name: 'Add a card' }).click();
+    await page.getByRole('button', { name: 'Link a card' }).click();
     await submitCardForm(page);
     await page.getByRole('button', { name: 'Review' }).click();
     await confirmReview(page);

@@ -51,7 +51,7 @@ test('a payment that lacks funds resumes after a first card and a deposit', asyn
   const sam = await createUser({ contacts: ['Alex'] });
   await openSendReview(page, sam);
   await page.getByTestId('review-sheet').getByRole('button', { name: 'Add funds' }).click();
-  await page.getByRole('button', { name: 'Add a card' }).click();
+  await page.getByRole('button', { name: 'Link a card' }).click();
   await submitCardForm(page);
   await page.getByRole('button', { name: 'Review' }).click();
   await confirmReview(page);

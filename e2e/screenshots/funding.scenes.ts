@@ -15,7 +15,7 @@ test('first card', async ({ page, capture }) => {
   await expect(page.getByText('No card yet')).toBeVisible();
   await capture('add-funds-no-card');
 
-  await page.getByRole('button', { name: 'Add a card' }).click();
+  await page.getByRole('button', { name: 'Link a card' }).click();
   await capture('card-form');
   await page.getByRole('button', { name: 'Link card' }).click();
   await capture('card-form-invalid');

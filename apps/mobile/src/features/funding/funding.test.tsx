@@ -64,7 +64,7 @@ describe('Add funds', () => {
   it('leads to the card form while there is no card', async () => {
     await renderScreen(<AddFundsScreen />, { handlers: listCards([]) });
 
-    await pressButton('Add a card');
+    await pressButton('Link a card');
 
     expect(screen).toHavePathname('/cards/new');
   });

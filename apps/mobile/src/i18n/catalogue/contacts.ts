@@ -41,7 +41,7 @@ export const contacts = {
     removeConfirm: 'Remove',
   },
   myCode: {
-    title: 'My code',
+    title: 'My QR code',
     label: 'QR code for @{{handle}}',
     message: 'Friends scan this with their camera to pay you.',
     share: 'Share my link',

@@ -1,5 +1,5 @@
 export const funding = {
-  addCard: 'Add a card',
+  addCard: 'Link a card',
   noCard: 'No card yet',
   noCardHint: 'Link a debit or credit card',
   deposit: {
@@ -32,7 +32,7 @@ export const funding = {
     remove: 'Remove card',
     removeNamed: 'Remove {{card}}',
     removeTitle: 'Remove this card?',
-    removeMessage: 'To use {{card}} again, you’ll need to re-enter its details.',
+    removeMessage: 'To use {{card}} again, you’ll need to enter its details.',
   },
   form: {
     number: 'Card number',

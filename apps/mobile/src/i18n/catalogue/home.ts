@@ -19,8 +19,8 @@ export const home = {
   addCurrency: 'Add a currency',
   noBalances: {
     title: 'Add your first funds',
-    message: 'Top up by card in any of nine currencies, then send, exchange or save.',
-    action: 'Add money',
+    message: 'Pay by card in any of nine currencies, then send, exchange or save.',
+    action: 'Add funds',
   },
   recentActivity: 'Recent activity',
   noActivity: { title: 'Nothing here yet', message: 'Payments in and out will show up here.' },

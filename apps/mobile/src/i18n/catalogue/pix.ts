@@ -1,7 +1,7 @@
 export const pix = {
   title: 'Pay in Brazil',
   unavailableTitle: 'Pix isn’t available right now',
-  unavailableMessage: 'We can’t send payments to Brazil at the moment. Please try again later.',
+  unavailableMessage: 'We can’t send payments to Brazil at the moment. Try again later.',
   setup: {
     heading: 'Pay with Pix, like a local',
     message: 'Scan any Pix code and pay from your US dollars. No CPF or Brazilian bank needed.',
@@ -50,7 +50,7 @@ export const pix = {
     accept: 'Accept and continue',
   },
   exchangeToUsd: 'Exchange to USD',
-  balance: 'Paying from',
+  balance: 'Pay from',
   balanceName: 'US dollars',
   recentPayees: 'Recent payees',
   noRecentPayees: 'People and shops you pay will appear here.',

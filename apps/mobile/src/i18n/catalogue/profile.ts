@@ -69,6 +69,6 @@ export const profile = {
     perDay: 'Per day',
     resets: 'Resets',
     footnote:
-      'Other currencies count at their US dollar value. Sends, paid requests, settlements, recurring transfers, Pix payments and withdrawals count toward the daily limit.',
+      'Other currencies count at their US dollar value. Sends, paid requests, settlements, recurring transfers, Pix payments and withdrawals count towards the daily limit.',
   },
 } as const;

@@ -24,7 +24,7 @@ export const recurring = {
     noEndDate: 'No end date',
     endBeforeStart: 'The end date can’t be before the start date.',
     fundingHint: 'Paid from your {{currency}} balance, now {{amount}}',
-    lowBalance: 'Your {{currency}} balance doesn’t cover this yet. Top it up before it’s due.',
+    lowBalance: 'Your {{currency}} balance doesn’t cover this yet. Add funds before it’s due.',
   },
   review: {
     title: 'Recurring transfer',

@@ -10,7 +10,7 @@ export const requests = {
   outgoing: 'You asked {{name}} to pay',
   date: 'Date',
   status: { open: 'Waiting', paid: 'Paid', declined: 'Declined', cancelled: 'Cancelled' },
-  openTab: 'Open the tab',
+  openTab: 'View the tab',
   pay: 'Pay · {{amount}}',
   payTitle: 'Pay request',
   paidTitle: 'Paid',

@@ -3,7 +3,7 @@ export const send = {
   pickerTitle: 'Send to',
   amount: '{{name}} gets',
   payFrom: 'Pay from',
-  balance: '{{amount}} available',
+  balance: 'Available {{amount}}',
   note: 'Note',
   noteOptional: 'Note (optional)',
   notePlaceholder: 'What’s it for?',
