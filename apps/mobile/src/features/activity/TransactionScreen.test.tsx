@@ -35,6 +35,14 @@ it('shows why a transaction failed', async () => {
   expect(await screen.findByRole('alert')).toHaveTextContent(/The key was not found/);
 });
 
+it('does not title a failed payment "Sent"', async () => {
+  await renderTransaction({ status: 'failed' });
+
+  await screen.findByRole('alert');
+
+  expect(screen.getByRole('header', { name: 'Transaction' })).toBeOnTheScreen();
+});
+
 it('sends again what the recipient got', async () => {
   await renderTransaction(CONVERSION);
 

@@ -51,6 +51,8 @@ export function TransactionScreen() {
   const showToast = useToast();
   const query = useTransaction(id);
   const transaction = query.data;
+  // A type's name, such as "Sent", claims that the money moved.
+  const isCompleted = transaction?.status === 'completed';
 
   function shareReceipt(receipt: string) {
     shareService
@@ -60,7 +62,7 @@ export function TransactionScreen() {
 
   return (
     <Screen
-      title={t(transaction ? `activity.types.${transaction.type}` : 'activity.detail.title')}
+      title={t(isCompleted ? `activity.types.${transaction.type}` : 'activity.detail.title')}
       onRefresh={query.refetch}
       action={
         transaction && (
