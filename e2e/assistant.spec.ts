@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
 
+import { buildChatMessage } from '../apps/mobile/dev/testing/samples';
 import {
   addExpense,
   askAssistant,
@@ -9,6 +10,7 @@ import {
   createUser,
   expect,
   getBalanceMinor,
+  matchApiPath,
   openProposalReview,
   signIn,
   test,
@@ -93,6 +95,27 @@ test('a correction replaces the open Proposal', async ({ page }) => {
 
   await expect(page.getByTestId('proposal-proposed')).toContainText('$60.00');
   await expect(page.getByTestId('proposal-expired')).toContainText('$50.00');
+});
+
+test('scrolling up loads older messages and unmounts the newest', async ({ page }) => {
+  const pageSize = 50;
+  await page.route(matchApiPath('/assistant/messages'), (route) => {
+    const offset = Number(new URL(route.request().url()).searchParams.get('cursor'));
+    const results = Array.from({ length: pageSize }, (_, index) =>
+      buildChatMessage({ id: `message-${offset + index}`, text: `Reply ${offset + index}.` }),
+    );
+    return route.fulfill({ json: { results, next: String(offset + pageSize) } });
+  });
+  await openAssistant(page);
+  await page.getByText('Reply 0.').hover();
+
+  await expect(async () => {
+    await page.mouse.wheel(0, -1500);
+    await expect(page.getByText('Reply 300.')).toBeAttached({ timeout: 100 });
+  }).toPass({ intervals: [100], timeout: 60_000 });
+
+  await expect(page.getByText('Reply 50.')).not.toBeAttached();
+  expect(await page.getByTestId('chat-message').count()).toBeLessThan(200);
 });
 
 test.describe('a confirmed Proposal', () => {
