@@ -1,12 +1,16 @@
 """Helpers that the tests of several apps share."""
 
+import json
 from collections.abc import Callable, Sequence
 from concurrent.futures import ThreadPoolExecutor, wait
+from logging import LogRecord
 from threading import Barrier, Event
 from typing import Any, TypeVar
 from uuid import uuid4
 
+from django.conf import settings
 from django.db import connection
+from django.utils.module_loading import import_string
 from rest_framework.test import APIClient
 
 from dev.factories import create_token
@@ -31,6 +35,11 @@ def get_balances(user: User) -> dict[str, int]:
 def post_action(client: APIClient, path: str, **body: Any) -> Any:
     """POST `body` with a new idempotency key, unless it has one."""
     return client.post(path, {"idempotencyKey": uuid4(), **body})
+
+
+def format_as_in_production(record: LogRecord) -> Any:
+    options = dict(settings.LOGGING["formatters"]["json"])
+    return json.loads(import_string(options.pop("()"))(**options).format(record))
 
 
 def run_concurrently(calls: Sequence[Callable[[], Result]]) -> list[Result]:

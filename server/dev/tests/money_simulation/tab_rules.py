@@ -107,6 +107,29 @@ class TabRules(Machine):
             assert (tab.currency, set(tab.nets)) == (currency, {payer, other})
             tab.add_shares(payer, split_amount(amount_minor, dict.fromkeys(tab.nets, 1)))
 
+    @rule(index=indexes, amount_minor=small_amounts)
+    def edit_expense(self, index, amount_minor):
+        expenses = [row for row in self._list_changeable_expenses() if not row.is_deleted]
+        if (expense := choose(expenses, index)) is None:
+            return
+        tab_path = f"/tabs/{expense.tab_id}"
+        weights = dict.fromkeys(expense.shares or [expense.payer], 1)
+
+        def update_model():
+            tab = self.model.tabs[expense.tab_id]
+            tab.add_shares(expense.payer, expense.shares, sign=-1)
+            expense.shares = split_amount(amount_minor, weights)
+            tab.add_shares(expense.payer, expense.shares)
+
+        body = self.get(expense.payer, f"{tab_path}/entries/{expense.id}") | {
+            "amountMinor": amount_minor,
+            "currency": self.model.tabs[expense.tab_id].currency,
+            "splitMode": "equal",
+            "shares": [{"memberId": self.member_ids[expense.tab_id, user]} for user in weights],
+        }
+        path = f"{tab_path}/expenses/{expense.id}"
+        self.perform("expense edit", expense.payer, path, update_model, method="put", **body)
+
     @rule(index=indexes)
     def delete_or_restore_expense(self, index):
         if (expense := choose(self._list_changeable_expenses(), index)) is None:

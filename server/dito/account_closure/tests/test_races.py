@@ -86,6 +86,12 @@ def test_closing_account_cannot_open_a_tab(close_during, user, api):
     assert not Member.objects.filter(user=user).exists()
 
 
+def test_contact_is_not_stored_after_erasure(close_during, user, api):
+    close_during(partial(post_action, api, "/contacts", name="Mum"))
+
+    assert not user.contacts.exists()
+
+
 def test_chat_message_is_not_stored_after_erasure(close_during, user, api):
     close_during(partial(post_action, api, "/assistant/messages", text="my name is Zelda"))
 

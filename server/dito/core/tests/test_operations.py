@@ -1,17 +1,10 @@
-import json
 import logging
 
 import pytest
-from django.conf import settings
 from django.db import OperationalError, connection
-from django.utils.module_loading import import_string
 
+from dev.testing import format_as_in_production
 from dito.core.logging import RequestIdFilter
-
-
-def format_as_in_production(record):
-    options = dict(settings.LOGGING["formatters"]["json"])
-    return json.loads(import_string(options.pop("()"))(**options).format(record))
 
 
 @pytest.fixture
