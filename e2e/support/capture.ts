@@ -13,15 +13,28 @@ const DEVICES = [
 ];
 const COLOR_SCHEMES = ['light', 'dark'] as const;
 
-const VARIANTS = DEVICES.flatMap((device) =>
-  COLOR_SCHEMES.map((colorScheme) => ({
-    ...device,
-    colorScheme,
-    name: `${colorScheme}-${device.width}`,
-  })),
-).filter(({ name }) => process.env.VARIANTS?.split(',').includes(name) ?? true);
+const LARGE_TEXT_VARIANT = {
+  width: 390,
+  height: 844,
+  insets: { top: 47, bottom: 34 },
+  colorScheme: 'light',
+  fontScale: 2,
+  name: 'large-text',
+} as const;
 
-/** Returns a function that saves the current screen in each theme and width. */
+const VARIANTS = [
+  ...DEVICES.flatMap((device) =>
+    COLOR_SCHEMES.map((colorScheme) => ({
+      ...device,
+      colorScheme,
+      fontScale: 1,
+      name: `${colorScheme}-${device.width}`,
+    })),
+  ),
+  LARGE_TEXT_VARIANT,
+].filter(({ name }) => process.env.VARIANTS?.split(',').includes(name) ?? true);
+
+/** Returns a function that saves the current screen in each theme, width and text size. */
 export async function createCapture(
   page: Page,
   testInfo: TestInfo,
@@ -29,10 +42,16 @@ export async function createCapture(
   const feature = path.basename(testInfo.file, '.scenes.ts');
   const devTools = await page.context().newCDPSession(page);
 
-  async function applyVariant({ width, height, insets, colorScheme }: (typeof VARIANTS)[number]) {
+  async function applyVariant(variant: (typeof VARIANTS)[number]) {
+    const { width, height, insets, colorScheme, fontScale } = variant;
     await page.emulateMedia({ colorScheme });
     await devTools.send('Emulation.setSafeAreaInsetsOverride', { insets });
     await page.setViewportSize({ width, height });
+    // The preview reads the root font size on each resize event.
+    await page.evaluate(`
+      document.documentElement.style.fontSize = '${fontScale * 100}%';
+      visualViewport.dispatchEvent(new Event('resize'));
+    `);
   }
 
   await applyVariant(VARIANTS[0]);
