@@ -1,5 +1,6 @@
 export { act, fireEvent, screen, userEvent, waitFor, within } from '@testing-library/react-native';
 
+export * from './deviceEvents';
 export * from './fakeAudio';
 export * from './fakeBackend';
 export * from './fakeServices';

@@ -2,6 +2,7 @@ import NetInfo from '@react-native-community/netinfo';
 import { onlineManager } from '@tanstack/react-query';
 import { isAxiosError, isCancel } from 'axios';
 import { useSyncExternalStore } from 'react';
+import { AppState } from 'react-native';
 
 import { http } from './client';
 
@@ -65,7 +66,13 @@ export function monitorConnectivity(): () => void {
     else if (connectivity === 'offline') setConnectivity('online');
   });
 
+  // iOS reports no network change that happens while the app is in the background.
+  const appStateSubscription = AppState.addEventListener('change', (state) => {
+    if (state === 'active') void NetInfo.refresh();
+  });
+
   return () => {
+    appStateSubscription.remove();
     isStopped = true;
     clearTimeout(probeTimer);
     http.interceptors.response.eject(interceptorId);

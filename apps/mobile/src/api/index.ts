@@ -9,5 +9,6 @@ export { OfflineBanner } from './OfflineBanner';
 export { getCreatedAt, PagedList, type PagedListProps } from './PagedList';
 export { PAGINATION } from './pagination';
 export { QueryState } from './QueryState';
+export { refreshQueries } from './refresh';
 export { UPLOAD_OPTIONS } from './upload';
 export { useIdempotentMutation } from './useIdempotentMutation';

@@ -1,10 +1,9 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import NetInfo from '@react-native-community/netinfo';
 import { useQuery } from '@tanstack/react-query';
-import { AppState } from 'react-native';
 
 import { Text } from '@/ui';
 import {
-  act,
   advanceTime,
   NETWORK_ERROR,
   NO_ANSWER,
@@ -14,6 +13,7 @@ import {
   SAMPLE_BALANCES,
   screen,
   SERVER_ERROR,
+  setAppState,
   setOffline,
 } from '@dev/testing';
 
@@ -35,9 +35,8 @@ function renderBalances(answer = SAMPLE_BALANCES) {
 }
 
 async function returnToForeground() {
-  for (const state of ['background', 'active']) {
-    act(() => AppState.addEventListener.mock.calls.forEach(([, listener]) => listener(state)));
-  }
+  setAppState('background');
+  setAppState('active');
   await advanceTime(10);
 }
 
@@ -97,6 +96,15 @@ describe('connectivity', () => {
 
     expect(screen.getByText('0 balances')).toBeOnTheScreen();
     expect(screen.queryByText(/as of/)).toBeNull();
+  });
+
+  it('reads the network state again on return to the foreground', async () => {
+    await renderBalances();
+    NetInfo.refresh.mockClear();
+
+    await returnToForeground();
+
+    expect(NetInfo.refresh).toHaveBeenCalled();
   });
 
   it('refetches on return to the foreground', async () => {

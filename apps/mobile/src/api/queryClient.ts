@@ -2,6 +2,7 @@ import { MutationCache, QueryClient } from '@tanstack/react-query';
 
 import { toApiError } from './errors';
 import { CACHE_MAX_AGE_MS } from './persistence';
+import { isLongList } from './refresh';
 
 const STALE_TIME_MS = 30_000;
 
@@ -11,8 +12,9 @@ export function createQueryClient(): QueryClient {
       queries: {
         staleTime: STALE_TIME_MS,
         gcTime: CACHE_MAX_AGE_MS,
-        refetchOnReconnect: 'always',
-        refetchOnWindowFocus: 'always',
+        // The WebSocket reconnects on both occasions, which refreshes a long list's first page.
+        refetchOnReconnect: (query) => !isLongList(query) && 'always',
+        refetchOnWindowFocus: (query) => !isLongList(query) && 'always',
         // A timeout has already cost 15 seconds, so the user decides whether to retry it.
         retry: (failureCount, error) =>
           failureCount === 0 && toApiError(error).code === 'network_error',

@@ -1,7 +1,7 @@
 import { focusManager, useQueryClient } from '@tanstack/react-query';
 import { useEffect, useSyncExternalStore } from 'react';
 
-import { useConnectivity } from '@/api';
+import { refreshQueries, useConnectivity } from '@/api';
 import { useSession } from '@/session';
 import { useToast } from '@/ui';
 
@@ -21,7 +21,7 @@ export function useLiveUpdates(): void {
 
     function handleEvent(event: LiveEvent) {
       // `ready` refetches too, for the changes that were made while disconnected.
-      void queryClient.invalidateQueries();
+      void refreshQueries(queryClient);
       if (event.type === 'notification') {
         showToast({
           kind: 'info',
@@ -34,7 +34,7 @@ export function useLiveUpdates(): void {
     return connectLiveUpdates(token, {
       onEvent: handleEvent,
       // Polls while the socket is down, which also reveals a server that has become unreachable.
-      onReconnecting: () => void queryClient.invalidateQueries(),
+      onReconnecting: () => void refreshQueries(queryClient),
       onTokenRejected: expireSession,
     });
   }, [expireSession, isForeground, isOnline, queryClient, showToast, token]);

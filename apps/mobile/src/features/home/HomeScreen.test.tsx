@@ -1,7 +1,10 @@
+import { RefreshControl } from 'react-native';
+
 import {
   advanceTime,
   buildHome,
   buildMoneyRequest,
+  fireEvent,
   NO_ANSWER,
   pressButton,
   renderRoutes,
@@ -11,6 +14,8 @@ import {
 } from '@dev/testing';
 
 import { HomeScreen } from './HomeScreen';
+
+const PERSIST_DELAY_MS = 1_100;
 
 function renderHome(home = buildHome(), user = {}) {
   return renderRoutes(
@@ -93,4 +98,30 @@ it('recovers from a failed load on Retry', async () => {
   await pressButton('Retry');
 
   expect(await screen.findByText('$150.00')).toBeOnTheScreen();
+});
+
+it('is painted from the cache after a restart, before any response', async () => {
+  await renderHome();
+  await advanceTime(PERSIST_DELAY_MS);
+  screen.unmount();
+
+  await renderRoutes(
+    { '(app)/(tabs)/index': HomeScreen },
+    { handlers: { 'GET /me': NO_ANSWER, 'GET /home': NO_ANSWER } },
+  );
+
+  expect(screen.getByTestId('total')).toHaveTextContent('$150.00');
+});
+
+it('is refreshed by one request', async () => {
+  const { backend } = await renderHome();
+  await screen.findByTestId('total');
+  const requestCount = backend.getRequests('GET .*').length;
+
+  fireEvent(screen.UNSAFE_getByType(RefreshControl), 'refresh');
+  await advanceTime(100);
+
+  expect(backend.getRequests('GET .*').slice(requestCount)).toMatchObject([
+    { operation: 'GET /home' },
+  ]);
 });
