@@ -6,3 +6,4 @@ export * from './dates';
 export { i18n } from './instance';
 export * from './money';
 export * from './parseAmount';
+export * from './spellOutAmounts';

@@ -17,6 +17,8 @@ interface Review {
   ownerId: string;
   /** New at each opening, and so never shared by two different previews. */
   idempotencyKey: string;
+  /** True once another screen has covered the owner's. */
+  isAbandoned?: boolean;
 }
 
 /** Hosts the one Review sheet, and takes a confirmed action to Result. */
@@ -92,6 +94,10 @@ export function ReviewProvider({ children }: PropsWithChildren) {
       if (request) open(ownerId, request);
     },
     discard: (ownerId) => suspendedRequests.current.delete(ownerId),
+    abandon: (ownerId) =>
+      setReview((current) =>
+        current?.ownerId === ownerId ? { ...current, isAbandoned: true } : current,
+      ),
   };
 
   const resultActions: ResultActions = {
@@ -123,6 +129,7 @@ export function ReviewProvider({ children }: PropsWithChildren) {
           key={review.idempotencyKey}
           request={review.request}
           visible={isSheetVisible}
+          isAbandoned={review.isAbandoned ?? false}
           onClose={() => setIsSheetVisible(false)}
           onConfirmed={(preview) => void execute(review, preview)}
           onRemedy={({ href }) => {

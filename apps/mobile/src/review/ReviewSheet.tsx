@@ -24,6 +24,8 @@ import { useConfirmation } from './useConfirmation';
 interface ReviewSheetProps {
   request: ReviewRequest;
   visible: boolean;
+  /** Closes the sheet, unless a payment is in flight. */
+  isAbandoned: boolean;
   onClose: () => void;
   onConfirmed: (preview: Preview) => void;
   onRemedy: (remedy: Remedy) => void;
@@ -45,6 +47,7 @@ function findRemedies(request: ReviewRequest, preview: Preview): Remedy[] {
 export function ReviewSheet({
   request,
   visible,
+  isAbandoned,
   onClose,
   onConfirmed,
   onRemedy,
@@ -145,7 +148,7 @@ export function ReviewSheet({
   return (
     <Sheet
       title={request.title}
-      visible={visible}
+      visible={visible && (!isAbandoned || isConfirming)}
       dismissible={!isConfirming || !visible}
       onClose={onClose}
       footer={preview && renderFooter(preview)}

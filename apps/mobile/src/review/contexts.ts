@@ -7,6 +7,8 @@ export interface ReviewActions {
   open: (ownerId: string, request: ReviewRequest) => void;
   resume: (ownerId: string) => void;
   discard: (ownerId: string) => void;
+  /** Closes the owner's review, unless it has been confirmed. */
+  abandon: (ownerId: string) => void;
 }
 
 export interface ResultActions {

@@ -1,6 +1,8 @@
 import { useIsFocused, useLocalSearchParams } from 'expo-router';
 import { use, useEffect, useEffectEvent, useId } from 'react';
 
+import { useScreenBlur } from '@/ui';
+
 import type { Preview } from '@/api';
 
 import { ReviewContext } from './contexts';
@@ -28,6 +30,7 @@ export function useReview(): OpenReview {
     if (isFocused) resume();
   }, [isFocused]);
   useEffect(() => () => discard(), []);
+  useScreenBlur(() => actions.abandon(ownerId));
 
   return (request) => actions.open(ownerId, { doneHref, ...request });
 }

@@ -13,6 +13,7 @@ import { ListRow } from './ListRow';
 import { Text } from './Text';
 import { createStyles, radius, shadows, spacing, type Tone } from './theme';
 import { Touchable } from './Touchable';
+import { useScreenBlur } from './useScreenBlur';
 
 /** In a shorter window the rows drop their subtitles, so that more of them fit. */
 const MIN_HEIGHT_FOR_SUBTITLES = 700;
@@ -38,6 +39,7 @@ export function ActionMenu({ featuredItem, items, notice }: ActionMenuProps) {
   const [isOpen, setIsOpen] = useState(false);
 
   const closeMenu = () => setIsOpen(false);
+  useScreenBlur(closeMenu);
 
   function selectEntry(entry: MenuEntry) {
     closeMenu();

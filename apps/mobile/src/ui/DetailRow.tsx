@@ -1,6 +1,8 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { spellOutAmounts } from '@/i18n';
+
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { spacing, useIsLargeText, type ColorName } from './theme';
@@ -46,6 +48,7 @@ export function DetailRow({
             variant={emphasized ? 'headline' : 'subhead'}
             weight={emphasized ? 'semibold' : 'medium'}
             color={valueColor}
+            accessibilityLabel={spellOutAmounts(value)}
             align={isLargeText ? 'left' : 'right'}
             style={styles.value}
           >

@@ -1,12 +1,11 @@
 import { useIsFocused, useNavigation } from 'expo-router';
-import { usePreventRemove, type NavigationAction } from 'expo-router/react-navigation';
+import type { NavigationAction } from 'expo-router/react-navigation';
 import { useState } from 'react';
 
 import { useTranslation } from '@/i18n';
 
+import { BackInterceptor } from './BackInterceptor';
 import { ConfirmSheet } from './ConfirmSheet';
-
-const BACK_ACTION_TYPES = ['GO_BACK', 'POP'];
 
 /** Asks before a back button or gesture discards typed input. Replacing the screen never asks. */
 export function DiscardGuard({ hasChanges }: { hasChanges: boolean }) {
@@ -17,29 +16,28 @@ export function DiscardGuard({ hasChanges }: { hasChanges: boolean }) {
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
   const [isVisible, setIsVisible] = useState(false);
 
-  usePreventRemove(hasChanges && isFocused, ({ data: { action } }) => {
-    if (BACK_ACTION_TYPES.includes(action.type)) {
-      setBlockedAction(action);
-      setIsVisible(true);
-    } else {
-      navigation.dispatch(action);
-    }
-  });
+  function askToDiscard(action: NavigationAction) {
+    setBlockedAction(action);
+    setIsVisible(true);
+  }
 
   return (
-    <ConfirmSheet
-      visible={isVisible}
-      title={t('common.discard.title')}
-      message={t('common.discard.message')}
-      confirmLabel={t('common.discard.confirm')}
-      cancelLabel={t('common.discard.cancel')}
-      destructive
-      onConfirm={() => setIsVisible(false)}
-      onClose={() => {
-        setBlockedAction(null);
-        setIsVisible(false);
-      }}
-      onClosed={() => blockedAction && navigation.dispatch(blockedAction)}
-    />
+    <>
+      <BackInterceptor enabled={hasChanges && isFocused} onBack={askToDiscard} />
+      <ConfirmSheet
+        visible={isVisible}
+        title={t('common.discard.title')}
+        message={t('common.discard.message')}
+        confirmLabel={t('common.discard.confirm')}
+        cancelLabel={t('common.discard.cancel')}
+        destructive
+        onConfirm={() => setIsVisible(false)}
+        onClose={() => {
+          setBlockedAction(null);
+          setIsVisible(false);
+        }}
+        onClosed={() => blockedAction && navigation.dispatch(blockedAction)}
+      />
+    </>
   );
 }

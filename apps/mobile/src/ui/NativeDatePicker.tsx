@@ -52,6 +52,7 @@ function IosDatePicker({ visible, title, value, onSelect, onClose, ...props }: D
     <Sheet
       visible={visible}
       title={title}
+      draggable={!props.startsFromYear}
       onClose={onClose}
       onClosed={() => setDraftDate(null)}
       footer={

@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useBottomInset } from './bottomInset';
 import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
 import { createStyles, SCREEN_MARGIN, spacing } from './theme';
+import { useKeyboardHeight } from './useKeyboardHeight';
 import { usePullToRefresh } from './usePullToRefresh';
 
 export type ScreenProps = ScreenHeaderProps & {
@@ -18,9 +19,10 @@ export type ScreenProps = ScreenHeaderProps & {
   contentStyle?: StyleProp<ViewStyle>;
 };
 
-/** The content padding of a list: screen margins, and room for the tab bar or home indicator. */
+/** The content padding of a list: screen margins, and room for whatever covers its end. */
 export function useListContentStyle() {
-  return { paddingHorizontal: SCREEN_MARGIN, paddingBottom: useBottomInset() + spacing.xxl };
+  const coveredHeight = Math.max(useBottomInset(), useKeyboardHeight());
+  return { paddingHorizontal: SCREEN_MARGIN, paddingBottom: coveredHeight + spacing.xxl };
 }
 
 export function Screen({

@@ -13,17 +13,11 @@ export type ScreenHeaderProps = {
   title?: string;
   /** Ignored on the four tab screens, which have a large title instead. */
   leading?: 'back' | 'close' | 'none';
-  onLeadingPress?: () => void;
   /** Usually an IconButton. */
   action?: ReactNode;
 };
 
-export function ScreenHeader({
-  title,
-  leading = 'back',
-  onLeadingPress = goBack,
-  action,
-}: ScreenHeaderProps) {
+export function ScreenHeader({ title, leading = 'back', action }: ScreenHeaderProps) {
   const { t } = useTranslation();
   const backIcon = Platform.OS === 'ios' ? 'chevron-back' : 'arrow-back';
 
@@ -47,7 +41,7 @@ export function ScreenHeader({
           <IconButton
             icon={leading === 'back' ? backIcon : 'close'}
             accessibilityLabel={t(`common.${leading}`)}
-            onPress={onLeadingPress}
+            onPress={goBack}
           />
         )}
       </View>

@@ -1,11 +1,12 @@
 import { useEffect, useEffectEvent, useRef, useState, type ReactNode } from 'react';
-import { Keyboard, useWindowDimensions, View } from 'react-native';
+import { AccessibilityInfo, Keyboard, View, type Text as NativeText } from 'react-native';
 import ActionSheet, { ScrollView, type ActionSheetRef } from 'react-native-actions-sheet';
-import { useDebounce } from 'use-debounce';
 
 import { useTranslation } from '@/i18n';
 
 import { IconButton } from './IconButton';
+import { durationsMs } from './motion';
+import { SheetFrame } from './SheetFrame';
 import { Text } from './Text';
 import {
   createStyles,
@@ -16,6 +17,7 @@ import {
   useIsLargeText,
   useTheme,
 } from './theme';
+import { useScreenBlur } from './useScreenBlur';
 
 export type SheetProps = {
   visible: boolean;
@@ -26,6 +28,8 @@ export type SheetProps = {
   title: string;
   /** False blocks the close button, the backdrop, dragging and Android's back button. */
   dismissible?: boolean;
+  /** False for content that takes vertical drags itself, such as a picker wheel. */
+  draggable?: boolean;
   /** Stays below the scrolling content, except with large text, where it would leave no room. */
   footer?: ReactNode;
   children?: ReactNode;
@@ -34,14 +38,8 @@ export type SheetProps = {
 
 type Phase = 'initial' | 'open' | 'closing' | 'closed';
 
-const RESIZE_SETTLE_MS = 100;
-
-/** True briefly after the window's height changes, as in Android's split screen. */
-function useIsResizing(): boolean {
-  const { height } = useWindowDimensions();
-  const [settledHeight] = useDebounce(height, RESIZE_SETTLE_MS);
-  return height !== settledHeight;
-}
+// iOS dismisses a modal after it unmounts, and silently refuses to present another until then.
+const MODAL_DISMISSAL_MS = 50;
 
 export function Sheet({
   visible,
@@ -49,6 +47,7 @@ export function Sheet({
   onClosed,
   title,
   dismissible = true,
+  draggable = true,
   footer,
   children,
   testID,
@@ -56,9 +55,9 @@ export function Sheet({
   const { t } = useTranslation();
   const { colors } = useTheme();
   const styles = useStyles();
-  const isResizing = useIsResizing();
   const isLargeText = useIsLargeText();
   const sheetRef = useRef<ActionSheetRef>(null);
+  const titleRef = useRef<NativeText>(null);
   // The library's drag handler keeps the callbacks of its first render, so they only set state.
   const [phase, setPhase] = useState<Phase>('initial');
 
@@ -76,14 +75,29 @@ export function Sheet({
     if (!visible && phase === 'open') sheetRef.current?.hide();
   }, [visible, phase]);
 
+  // The sheet is still off screen when its modal appears, so a screen reader finds nothing in it.
+  useEffect(() => {
+    if (phase !== 'open') return;
+    const timer = setTimeout(() => {
+      if (titleRef.current) AccessibilityInfo.sendAccessibilityEvent(titleRef.current, 'focus');
+    }, durationsMs.enter);
+    return () => clearTimeout(timer);
+  }, [phase]);
+
+  useScreenBlur(() => {
+    if (visible && dismissible) onClose();
+  });
+
   return (
     <ActionSheet
       ref={sheetRef}
       onBeforeShow={() => setPhase('open')}
       onBeforeClose={() => setPhase('closing')}
-      onClose={() => setPhase('closed')}
+      onClose={() => setTimeout(() => setPhase('closed'), MODAL_DISMISSAL_MS)}
       closable={dismissible}
-      gestureEnabled={dismissible}
+      gestureEnabled={dismissible && draggable}
+      // SheetFrame avoids the keyboard. The library listens to the activity, not the modal's window.
+      keyboardHandlerEnabled={false}
       headerAlwaysVisible
       drawUnderStatusBar={false}
       disableElevation
@@ -93,14 +107,9 @@ export function Sheet({
       containerStyle={styles.container}
       indicatorStyle={styles.indicator}
     >
-      <View
-        aria-modal
-        onAccessibilityEscape={dismissible ? onClose : undefined}
-        style={[styles.sheet, isResizing && styles.resizing]}
-        testID={testID}
-      >
+      <SheetFrame onAccessibilityEscape={dismissible ? onClose : undefined} testID={testID}>
         <View style={styles.header}>
-          <Text variant="title2" accessibilityRole="header" style={styles.title}>
+          <Text ref={titleRef} variant="title2" accessibilityRole="header" style={styles.title}>
             {title}
           </Text>
           <IconButton
@@ -115,7 +124,7 @@ export function Sheet({
           {footer && isLargeText && <View style={styles.scrollingFooter}>{footer}</View>}
         </ScrollView>
         {footer && !isLargeText && <View style={styles.footer}>{footer}</View>}
-      </View>
+      </SheetFrame>
     </ActionSheet>
   );
 }
@@ -127,9 +136,6 @@ const useStyles = createStyles(({ colors }) => ({
     backgroundColor: colors.sheet,
   },
   indicator: { width: 36, height: 5, marginTop: spacing.sm, backgroundColor: colors.handle },
-  sheet: { flexShrink: 1 },
-  // The library positions the sheet only when its content's height changes.
-  resizing: { paddingTop: 1 },
   header: {
     minHeight: MIN_TOUCH_SIZE,
     flexDirection: 'row',

@@ -1,6 +1,7 @@
 export * from './ActionMenu';
 export * from './Amount';
 export * from './Avatar';
+export * from './BackInterceptor';
 export * from './Badge';
 export * from './Banner';
 export * from './bottomInset';
@@ -61,3 +62,4 @@ export * from './UiProvider';
 export * from './useAnnouncement';
 export * from './usePullToRefresh';
 export * from './useRemainingSeconds';
+export * from './useScreenBlur';

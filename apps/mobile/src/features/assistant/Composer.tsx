@@ -1,9 +1,10 @@
 import { useState } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
+import { View } from 'react-native';
 
 import type { Transcript, TranscriptAlternative } from '@/api';
 import { useTranslation } from '@/i18n';
 import {
+  announceMessage,
   Chip,
   createStyles,
   IconButton,
@@ -42,9 +43,7 @@ export function Composer({ canSend, onSend }: ComposerProps) {
     setAlternatives(
       transcript.alternatives.map(({ text, amount }) => ({ text: appendText(text), amount })),
     );
-    AccessibilityInfo.announceForAccessibility(
-      t('assistant.voice.heard', { text: transcript.text }),
-    );
+    announceMessage(t('assistant.voice.heard', { text: transcript.text }));
   }
 
   function replaceDraft(text: string) {

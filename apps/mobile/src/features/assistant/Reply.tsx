@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { ChatAmountRow, ChatMessage } from '@/api';
+import { spellOutAmounts } from '@/i18n';
 import { openLink } from '@/live';
 import { Amount, Button, CurrencyFlag, Group, ListRow, spacing, Text } from '@/ui';
 
@@ -11,7 +12,9 @@ export function Reply({ message, children }: { message: ChatMessage; children: R
 
   return (
     <View style={styles.reply} testID="chat-reply">
-      <Text selectable>{text}</Text>
+      <Text selectable accessibilityLabel={spellOutAmounts(text)}>
+        {text}
+      </Text>
       {rows.length > 0 && (
         <Group>
           {rows.map((row, index) => (

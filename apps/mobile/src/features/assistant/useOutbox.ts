@@ -1,7 +1,7 @@
 import { useState } from 'react';
-import { AccessibilityInfo } from 'react-native';
 
 import { getErrorMessage, useConnectivity } from '@/api';
+import { announceMessage } from '@/ui';
 
 import { useCreateMessage } from './queries';
 
@@ -33,7 +33,7 @@ export function useOutbox(): Outbox {
   function sendMessage(text: string) {
     discardMessage(text);
     mutation.mutate(text, {
-      onSuccess: (reply) => AccessibilityInfo.announceForAccessibility(reply.text),
+      onSuccess: (reply) => announceMessage(reply.text),
       onError: (error) =>
         setFailedMessages((messages) => [...messages, { text, reason: getErrorMessage(error) }]),
     });

@@ -8,7 +8,7 @@ import { ContactList, type ContactListProps } from './ContactList';
 import { NewContactForm } from './NewContactForm';
 
 type ContactPickerProps = Omit<ContactListProps, 'onAdd'> &
-  Pick<ScreenProps, 'title' | 'leading' | 'onLeadingPress' | 'action' | 'footer'>;
+  Pick<ScreenProps, 'title' | 'leading' | 'action' | 'footer'>;
 
 /** A whole screen that searches the user's contacts. A contact added here is selected at once. */
 export function ContactPicker({

@@ -1,8 +1,7 @@
-import { usePreventRemove } from 'expo-router/react-navigation';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 
-import { DiscardGuard } from '@/ui';
+import { BackInterceptor, DiscardGuard } from '@/ui';
 
 import { CountryStep } from './CountryStep';
 import { DetailsStep } from './DetailsStep';
@@ -86,10 +85,4 @@ export function IdentityFlow({ previousDetails }: { previousDetails: IdentityDet
       <BackInterceptor onBack={() => setStep(PREVIOUS_STEPS[step])} />
     </>
   );
-}
-
-/** Makes the back button and gesture call `onBack` instead of closing the route. */
-function BackInterceptor({ onBack }: { onBack: () => void }) {
-  usePreventRemove(true, onBack);
-  return null;
 }

@@ -40,7 +40,6 @@ export function CodeInput({ value, onChange, isInvalid }: CodeInputProps) {
         inputMode="numeric"
         autoComplete="one-time-code"
         autoFocus
-        caretHidden
         style={[StyleSheet.absoluteFill, styles.input]}
       />
     </View>
@@ -61,6 +60,7 @@ const useStyles = createStyles(({ colors }) => ({
   },
   active: { borderColor: colors.brandText },
   invalid: { borderColor: colors.negative },
-  // iOS ignores touches on a view whose opacity is below 0.01.
+  // iOS ignores touches on a view whose opacity is below 0.01. This also hides the caret, which
+  // `caretHidden` would do at the cost of Android's Paste menu.
   input: { opacity: 0.02, color: 'transparent' },
 }));

@@ -3,7 +3,15 @@ import { useForm } from 'react-hook-form';
 
 import { getCurrencyName, useTranslation } from '@/i18n';
 import { useCurrentUser } from '@/session';
-import { Button, CurrencyFlag, CurrencyPicker, DiscardGuard, Screen, SelectField } from '@/ui';
+import {
+  BackInterceptor,
+  Button,
+  CurrencyFlag,
+  CurrencyPicker,
+  DiscardGuard,
+  Screen,
+  SelectField,
+} from '@/ui';
 
 import { PeoplePicker } from './members/PeoplePicker';
 import { useCreateTab } from './queries';
@@ -25,6 +33,8 @@ export function NewTabFlow({ onCreated, onCancel }: NewTabFlowProps) {
   const [isChoosingCurrency, setIsChoosingCurrency] = useState(false);
   const [isChoosingPeople, setIsChoosingPeople] = useState(false);
   const creation = useCreateTab();
+  const { isDirty } = form.formState;
+  const stepBack = isChoosingPeople ? () => setIsChoosingPeople(false) : onCancel;
   const choosePeople = form.handleSubmit(() => setIsChoosingPeople(true));
 
   function createTab() {
@@ -39,7 +49,6 @@ export function NewTabFlow({ onCreated, onCancel }: NewTabFlowProps) {
           title={t('tabs.create.peopleTitle')}
           contactIds={contactIds}
           onChange={setContactIds}
-          onLeadingPress={() => setIsChoosingPeople(false)}
           error={creation.error}
           submit={{
             label: t('tabs.create.submit', { count: contactIds.length }),
@@ -51,7 +60,6 @@ export function NewTabFlow({ onCreated, onCancel }: NewTabFlowProps) {
       ) : (
         <Screen
           title={t('tabs.newTab')}
-          onLeadingPress={onCancel}
           footer={<Button label={t('common.continue')} onPress={choosePeople} />}
         >
           <TabNameField control={form.control} autoFocus onSubmitEditing={choosePeople} />
@@ -71,7 +79,7 @@ export function NewTabFlow({ onCreated, onCancel }: NewTabFlowProps) {
         onSelect={setCurrency}
         onClose={() => setIsChoosingCurrency(false)}
       />
-      <DiscardGuard hasChanges={form.formState.isDirty} />
+      {stepBack ? <BackInterceptor onBack={stepBack} /> : <DiscardGuard hasChanges={isDirty} />}
     </>
   );
 }

@@ -1,4 +1,7 @@
+import { router } from 'expo-router';
+
 import {
+  act,
   buildContact,
   buildExpense,
   buildMember,
@@ -75,6 +78,16 @@ describe('a new tab', () => {
     await pressButton('Continue');
 
     expect(await screen.findByText('Give this tab a name.')).toBeVisible();
+  });
+
+  it('returns from the people to the name on the system’s Back', async () => {
+    await renderScreen(<NewTabScreen />, { handlers });
+    fireEvent.changeText(await screen.findByLabelText('Name'), 'Rio');
+    await pressButton('Continue');
+
+    act(() => router.back());
+
+    expect(await screen.findByLabelText('Name')).toHaveDisplayValue('Rio');
   });
 
   it('is created with the chosen contacts', async () => {

@@ -25,8 +25,13 @@ export async function requestMicrophone(): Promise<'granted' | 'just_granted' | 
 
 export async function startRecorder(recorder: AudioRecorder): Promise<void> {
   try {
+    // Music that keeps playing, as it does by default on iOS, would be recorded with the speech.
+    await setAudioModeAsync({
+      allowsRecording: true,
+      playsInSilentMode: true,
+      interruptionMode: 'doNotMix',
+    });
     await setIsAudioActiveAsync(true);
-    await setAudioModeAsync({ allowsRecording: true, playsInSilentMode: true });
     await recorder.prepareToRecordAsync();
     recorder.record();
   } catch (error) {

@@ -149,6 +149,16 @@ it('stops when the connection is lost', async () => {
   expect(fakeRecorder.stop).toHaveBeenCalledTimes(1);
 });
 
+it('interrupts other apps’ audio while recording', async () => {
+  await renderComposer();
+
+  await touchMicrophone('responderGrant');
+
+  expect(fakeAudio.setAudioModeAsync).toHaveBeenLastCalledWith(
+    expect.objectContaining({ interruptionMode: 'doNotMix' }),
+  );
+});
+
 it('releases the audio session afterwards', async () => {
   await renderComposer();
 

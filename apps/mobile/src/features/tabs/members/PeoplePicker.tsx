@@ -10,7 +10,6 @@ interface PeoplePickerProps {
   onChange: (contactIds: string[]) => void;
   /** Accounts that are already in the tab. */
   memberUserIds?: (string | null)[];
-  onLeadingPress?: () => void;
   submit: ButtonProps;
   error: unknown;
 }
