@@ -1,9 +1,6 @@
-import type {
-  FetchInfiniteQueryOptions,
-  InfiniteData,
-  Query,
-  QueryClient,
-} from '@tanstack/react-query';
+import type { InfiniteData, Query, QueryClient, QueryFunction } from '@tanstack/react-query';
+
+import { PAGINATION } from './pagination';
 
 const MAX_REFETCHED_PAGE_COUNT = 3;
 
@@ -39,17 +36,18 @@ export function mergeFirstPage(list: List, firstPage: Page): List {
 }
 
 async function refreshFirstPage(queryClient: QueryClient, query: Query): Promise<void> {
-  const { queryFn, initialPageParam } = query.options as FetchInfiniteQueryOptions<Page>;
-  const {
-    pages: [firstPage],
-  } = await queryClient.fetchInfiniteQuery({
-    queryKey: [...query.queryKey, 'firstPage'],
-    queryFn,
-    initialPageParam,
+  const queryKey = [...query.queryKey, 'firstPage'];
+  // A request in flight may predate the change, and would otherwise be reused.
+  await queryClient.cancelQueries({ queryKey });
+  const { pages } = await queryClient.fetchInfiniteQuery<Page>({
+    ...PAGINATION,
+    queryKey,
+    queryFn: query.options.queryFn as QueryFunction<Page, typeof query.queryKey, unknown>,
     staleTime: 0,
     gcTime: 0,
     meta: { persist: false },
   });
+  const [firstPage] = pages;
   if (!firstPage) return;
   queryClient.setQueryData<List>(query.queryKey, (list) => list && mergeFirstPage(list, firstPage));
 }
