@@ -53,7 +53,7 @@ test('pay options', async ({ page, capture }) => {
 
   await payPixCode(sam, PIX_PAYLOADS.dynamic);
   await payPixCode(sam, PIX_PAYLOADS.static);
-  await expect(page.getByText('Barraca do Coco')).toBeVisible();
+  await expect(page.getByRole('button', { name: /^Barraca do Coco co•/ })).toBeVisible();
   await capture('options');
 
   await goOffline(page);

@@ -121,12 +121,12 @@ function Result({
           currency={action.currency}
           struck={status === 'failed'}
         />
-        {action.subtitle && (
+        {!!action.subtitle && (
           <Text variant="headline" align="center">
             {action.subtitle}
           </Text>
         )}
-        {message && (
+        {!!message && (
           <Text color="textSecondary" align="center" style={styles.message}>
             {message}
           </Text>

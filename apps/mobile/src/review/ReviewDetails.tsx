@@ -90,7 +90,7 @@ export function ReviewDetails({ request, preview }: { request: ReviewRequest; pr
           />
         ))}
       </Group>
-      {footnote && (
+      {!!footnote && (
         <Text variant="footnote" color="textSecondary">
           {footnote}
         </Text>

@@ -138,7 +138,7 @@ export function ReviewSheet({
     }
     return (
       <>
-        {deviceCheckError && <Banner tone="negative" message={deviceCheckError} />}
+        {!!deviceCheckError && <Banner tone="negative" message={deviceCheckError} />}
         {deadlineMs !== null && <QuoteCountdown remainingSeconds={remainingSeconds} />}
         <Button label={confirmLabel} icon="lock-closed" onPress={confirm} />
       </>

@@ -11,7 +11,7 @@ import { Icon, type IconName } from './Icon';
 import { IconTile } from './IconTile';
 import { ListRow } from './ListRow';
 import { Text } from './Text';
-import { createStyles, radius, shadows, spacing, type Tone } from './theme';
+import { createStyles, radius, shadows, spacing, useIsLargeText, type Tone } from './theme';
 import { Touchable } from './Touchable';
 import { useScreenBlur } from './useScreenBlur';
 
@@ -35,7 +35,8 @@ export function ActionMenu({ featuredItem, items, notice }: ActionMenuProps) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const tabBarOffset = useTabBarOffset();
-  const showsSubtitles = useWindowDimensions().height >= MIN_HEIGHT_FOR_SUBTITLES;
+  const isLargeText = useIsLargeText();
+  const showsSubtitles = useWindowDimensions().height >= MIN_HEIGHT_FOR_SUBTITLES && !isLargeText;
   const [isOpen, setIsOpen] = useState(false);
 
   const closeMenu = () => setIsOpen(false);
@@ -91,7 +92,7 @@ export function ActionMenu({ featuredItem, items, notice }: ActionMenuProps) {
                 </Text>
               </View>
             </Touchable>
-            {notice && (
+            {!!notice && (
               <Text variant="footnote" color="textSecondary" style={styles.notice}>
                 {notice}
               </Text>

@@ -9,13 +9,15 @@ import {
 } from '@/i18n';
 
 import { getMaxFontScale, Text, type TextProps } from './Text';
-import { typography, useTheme, type ColorName, type TextVariant } from './theme';
+import { typography, useIsLargeText, useTheme, type ColorName, type TextVariant } from './theme';
 import { useFittedFont } from './useFittedFont';
 
 const HIDDEN_DIGITS = '••••';
 // A long amount in a row scales less with the system's text size, so that it stays on one line.
 const LONG_TEXT_LENGTH = 12;
 const LONG_TEXT_MAX_SCALE = 1.2;
+// With large text the amount has a line of its own.
+const STACKED_LONG_TEXT_MAX_SCALE = 1.5;
 
 const dimmedColors: Partial<Record<ColorName, ColorName>> = {
   textPrimary: 'textMuted',
@@ -50,6 +52,7 @@ export function Amount({
 }: AmountProps) {
   const { t } = useTranslation();
   const { colors } = useTheme();
+  const longTextMaxScale = useIsLargeText() ? STACKED_LONG_TEXT_MAX_SCALE : LONG_TEXT_MAX_SCALE;
   const parts = getMoneyParts(amountMinor, currency, { signed, separators });
   const prefix = (hidden ? '' : parts.sign) + parts.symbol;
   const integer = hidden ? HIDDEN_DIGITS : parts.integer;
@@ -72,7 +75,7 @@ export function Amount({
       <Text
         {...sharedProps}
         maxFontSizeMultiplier={
-          text.length > LONG_TEXT_LENGTH ? LONG_TEXT_MAX_SCALE : getMaxFontScale(variant)
+          text.length > LONG_TEXT_LENGTH ? longTextMaxScale : getMaxFontScale(variant)
         }
         style={[styles.figures, struck && styles.struck]}
       >

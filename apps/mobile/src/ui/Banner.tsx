@@ -36,12 +36,12 @@ export function Banner({ tone = 'neutral', icon, title, message, action, testID 
       <Icon name={icon ?? defaultIcons[tone]} size={20} color={foreground} />
       <View style={styles.body}>
         <View accessible accessibilityRole={isError ? 'alert' : undefined} style={styles.texts}>
-          {title && (
+          {!!title && (
             <Text variant="subhead" weight="semibold">
               {title}
             </Text>
           )}
-          {message && (
+          {!!message && (
             <Text variant="subhead" color={title ? 'textSecondary' : 'textPrimary'}>
               {message}
             </Text>

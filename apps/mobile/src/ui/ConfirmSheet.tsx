@@ -52,7 +52,7 @@ export function ConfirmSheet({
     >
       <Text color="textSecondary">{message}</Text>
       {children}
-      {error && <Banner tone="negative" message={error} />}
+      {!!error && <Banner tone="negative" message={error} />}
     </Sheet>
   );
 }

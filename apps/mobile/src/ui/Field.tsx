@@ -17,7 +17,7 @@ export type FieldProps = {
 export function Field({ label, error, hint, style, children }: FieldProps) {
   return (
     <View style={[styles.field, style]}>
-      {label && (
+      {!!label && (
         <Text variant="footnote" weight="semibold" color="textSecondary">
           {label}
         </Text>

@@ -53,7 +53,7 @@ export function ListRow({
       {leading}
       <View style={styles.body}>
         <View style={[styles.texts, isLargeText && styles.fullWidth]}>
-          {label && (
+          {!!label && (
             <Text variant="footnote" color="textSecondary">
               {label}
             </Text>
@@ -61,7 +61,7 @@ export function ListRow({
           <Text weight="medium" color={titleColor} numberOfLines={lineCount}>
             {title}
           </Text>
-          {subtitle && (
+          {!!subtitle && (
             <Text variant="footnote" color={subtitleColor} numberOfLines={lineCount}>
               {subtitle}
             </Text>

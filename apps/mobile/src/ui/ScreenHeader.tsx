@@ -45,7 +45,7 @@ export function ScreenHeader({ title, leading = 'back', action }: ScreenHeaderPr
           />
         )}
       </View>
-      {title && (
+      {!!title && (
         <Text
           variant="headline"
           accessibilityRole="header"

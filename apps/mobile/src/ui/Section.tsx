@@ -14,9 +14,9 @@ type SectionProps = Omit<SectionHeaderProps, 'title' | 'style'> & {
 export function Section({ title, footnote, children, ...headerProps }: SectionProps) {
   return (
     <View style={styles.section}>
-      {title && <SectionHeader title={title} {...headerProps} />}
+      {!!title && <SectionHeader title={title} {...headerProps} />}
       {children}
-      {footnote && (
+      {!!footnote && (
         <Text variant="footnote" color="textMuted">
           {footnote}
         </Text>

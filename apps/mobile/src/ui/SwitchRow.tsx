@@ -21,7 +21,7 @@ export function SwitchRow({ title, subtitle, leading, ...switchProps }: SwitchRo
       {leading}
       <View style={styles.texts} aria-hidden>
         <Text weight="medium">{title}</Text>
-        {subtitle && (
+        {!!subtitle && (
           <Text variant="footnote" color="textSecondary">
             {subtitle}
           </Text>

@@ -73,7 +73,7 @@ function Toast({ toast, onDismiss }: { toast: ToastOptions; onDismiss: () => voi
       >
         <Icon name={icons[kind]} color={kind === 'error' ? 'onTabBar' : 'brand'} />
         <View style={styles.texts}>
-          {title && (
+          {!!title && (
             <Text variant="subhead" weight="semibold" color="onTabBar">
               {title}
             </Text>

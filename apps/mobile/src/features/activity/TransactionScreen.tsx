@@ -124,7 +124,7 @@ function TransactionDetails({ transaction }: { transaction: TransactionDetail })
             onPress={() => router.push(`/pix/receipt/${id}`)}
           />
         )}
-        {referenceType && (
+        {!!referenceType && (
           <ListRow
             title={t(`activity.detail.links.${referenceType}`)}
             leading={<IconTile icon={REFERENCE_LINKS[referenceType].icon} />}

@@ -87,7 +87,7 @@ function DeletionActions({ deletion: { requestedAt, blockers } }: { deletion: De
           onPress={() => setIsConfirming(true)}
         />
       )}
-      {requestedAt && (
+      {!!requestedAt && (
         <Button
           label={t('deletion.withdraw')}
           variant="secondary"

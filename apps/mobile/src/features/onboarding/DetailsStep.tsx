@@ -74,7 +74,7 @@ export function DetailsStep({ form, onChooseCountry, onContinue }: DetailsStepPr
             label={t('onboarding.details.country')}
             value={countryName}
             placeholder={t('onboarding.country.placeholder')}
-            leading={countryName && <CountryCode code={field.value} />}
+            leading={!!countryName && <CountryCode code={field.value} />}
             error={fieldState.error?.message}
             onPress={onChooseCountry}
           />

@@ -72,7 +72,7 @@ export function IdentityFlow({ previousDetails }: { previousDetails: IdentityDet
           onContinue={goToFirstIncompleteStep}
         />
       )}
-      {step === 'summary' && idPhoto && selfie && (
+      {step === 'summary' && !!idPhoto && !!selfie && (
         <SummaryStep
           identity={{ ...form.getValues(), idPhoto, selfie }}
           onEditDetails={() => setStep('details')}

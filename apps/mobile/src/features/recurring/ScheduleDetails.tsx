@@ -35,7 +35,7 @@ export function ScheduleFacts({ schedule }: { schedule: Schedule }) {
 
   return (
     <Group>
-      {status === 'active' && nextRun && (
+      {status === 'active' && !!nextRun && (
         <DetailRow
           label={t('recurring.detail.nextTransfer')}
           value={t('common.dateAtTime', {

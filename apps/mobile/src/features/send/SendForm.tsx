@@ -56,7 +56,7 @@ export function SendForm({ recipient, balances, onSubmit, isSubmitting, error }:
       title={t('send.title')}
       footer={
         <>
-          {error && <Banner tone="negative" message={error} />}
+          {!!error && <Banner tone="negative" message={error} />}
           <ReviewButton
             disabled={amountMinor === null}
             loading={isSubmitting}

@@ -50,7 +50,7 @@ export function EmailScreen() {
         enterKeyHint="send"
         onSubmitEditing={() => submit()}
       />
-      {rootError && <Banner tone="negative" message={rootError} />}
+      {!!rootError && <Banner tone="negative" message={rootError} />}
     </Screen>
   );
 }

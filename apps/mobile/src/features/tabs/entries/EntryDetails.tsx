@@ -47,13 +47,13 @@ export function EntryDetails({ tab, entry }: { tab: Tab; entry: TabEntry }) {
           <DetailRow label={t('tabs.entry.method')} value={t(`tabs.entry.methods.${kind}`)} />
         )}
         <DetailRow label={t('tabs.entry.date')} value={formatDateTime(entry.createdAt)} />
-        {rate && (
+        {!!rate && (
           <DetailRow
             label={t('tabs.entry.converted', { currency: tab.currency })}
             value={formatMoney(entry.tabAmountMinor, tab.currency)}
           />
         )}
-        {rate && (
+        {!!rate && (
           <DetailRow
             label={t('tabs.entry.rate')}
             value={formatRate(rate, currency, tab.currency)}

@@ -14,6 +14,7 @@ import {
   spacing,
   Text,
   Touchable,
+  useIsLargeText,
 } from '@/ui';
 
 import { parseShareAmount, type ShareValues } from './expenseValues';
@@ -60,7 +61,7 @@ export function EqualShareRow({
         leading={<Avatar name={name} />}
         trailing={
           <View style={styles.controls}>
-            {isIncluded && previewText && (
+            {isIncluded && !!previewText && (
               <Text weight="semibold" color={isOutdated ? 'textMuted' : 'textPrimary'}>
                 {previewText}
               </Text>
@@ -126,6 +127,7 @@ export function ExactShareRow({
 }: ShareRowProps) {
   const { t } = useTranslation();
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
   const isValid = parseShareAmount(share.amountText, currency) !== null;
 
   return (
@@ -147,7 +149,7 @@ export function ExactShareRow({
             inputMode="decimal"
             maxLength={MAX_AMOUNT_TEXT_LENGTH}
             selectTextOnFocus
-            style={styles.amountInput}
+            style={[styles.amountInput, isLargeText && styles.wideAmountInput]}
           />
         </View>
       }
@@ -172,4 +174,5 @@ const useStyles = createStyles(({ colors }) => ({
     backgroundColor: colors.fill,
   },
   amountInput: { width: 76, minHeight: MIN_TOUCH_SIZE, textAlign: 'right', fontWeight: '600' },
+  wideAmountInput: { width: 152 },
 }));
