@@ -11,6 +11,7 @@ from dito.assistant.dialogue.references import get_unique_name
 from dito.assistant.dialogue.state import DialogueState, Option, SlotName, Wallet
 from dito.assistant.dialogue.wording import create_option, format_currency_name
 from dito.assistant.language.names import NamedRecord, NameIndex
+from dito.assistant.language.normalize import normalize_name
 from dito.assistant.language.parser import ParsingContext
 from dito.assistant.models import ChatMessage
 from dito.contacts.models import Contact
@@ -80,7 +81,7 @@ def list_suggestions(*, user: User) -> list[Option]:
     """Return first messages that work with the user's own contacts, tabs and balances."""
     contacts = list_contacts(user=user).filter(counterparty__isnull=False)
     recent = _list_records(contacts.order_by("-last_used_at", "-id")[:2])
-    names = [get_unique_name(record, _index_namesakes(user, record)) for record in recent]
+    names = [_get_short_name(user, record) for record in recent]
     held = [code for code, amount in get_wallet_balances(user_id=user.id).items() if amount]
     source = next(iter(held), user.display_currency)
     target = Currency.EUR if source == Currency.USD else Currency.USD
@@ -102,10 +103,16 @@ def _list_records(contacts: QuerySet[Contact]) -> list[NamedRecord]:
     return [NamedRecord(row_id, name, handle or "", email) for row_id, name, handle, email in rows]
 
 
-def _index_namesakes(user: User, record: NamedRecord) -> NameIndex:
-    """Index the contacts whose name contains `record`'s."""
-    name = normalize_search_text(record.name)
-    return NameIndex(_list_records(list_contacts(user=user).filter(search_name__contains=name)))
+def _get_short_name(user: User, record: NamedRecord) -> str:
+    """Return the contact's first name, or more if that would be ambiguous."""
+    first_name = record.name.split()[0]
+    term = normalize_search_text(first_name)
+    namesakes = NameIndex(
+        _list_records(list_contacts(user=user).filter(search_name__contains=term))
+    )
+    match = namesakes.match_words(normalize_name(first_name))
+    is_unique = first_name.isalpha() and match is not None and match.ids == (record.id,)
+    return first_name if is_unique else get_unique_name(record, namesakes)
 
 
 @lru_cache(maxsize=256)

@@ -12,7 +12,7 @@ from dito.accounts.selectors import lock_open_account
 from dito.assistant.models import ChatMessage, MessageRole
 from dito.assistant.responses import Response, prepare_response
 from dito.assistant.selectors import get_dialogue_state
-from dito.core.idempotency import make_idempotent
+from dito.core.idempotency import derive_action_id, make_idempotent
 from dito.proposals.models import Proposal
 from dito.proposals.services import cancel_open_proposal, create_proposal
 
@@ -33,7 +33,8 @@ def reply_to_message(*, user: User, idempotency_key: UUID, text: str) -> ChatMes
             proposal = create_proposal(user=user, **response.terms.build_proposal_fields())
         elif previous_state.proposal_id and response.state.proposal_id is None:
             cancel_open_proposal(user=user)
-        return _create_messages(user, text, response, proposal)
+        reply_id = derive_action_id(user_id=user.id, idempotency_key=idempotency_key)
+        return _create_messages(user, text, reply_id, response, proposal)
 
     try:
         return store_messages(user=user, idempotency_key=idempotency_key, text=text)
@@ -61,7 +62,7 @@ def _get_next_timestamp(user: User) -> datetime:
 
 
 def _create_messages(
-    user: User, text: str, response: Response, proposal: Proposal | None
+    user: User, text: str, reply_id: UUID, response: Response, proposal: Proposal | None
 ) -> ChatMessage:
     created_at = _get_next_timestamp(user)
     state = replace(response.state, proposal_id=proposal.id) if proposal else response.state
@@ -69,6 +70,7 @@ def _create_messages(
     messages = [
         ChatMessage(user=user, role=MessageRole.USER, text=text, created_at=created_at),
         ChatMessage(
+            id=reply_id,
             user=user,
             role=MessageRole.ASSISTANT,
             text=reply.text,

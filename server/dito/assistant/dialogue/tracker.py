@@ -106,7 +106,7 @@ def _cancel(state: DialogueState, *, fallback: Reply) -> Turn:
 
 def _handle_commands(message: ParsedMessage, state: DialogueState, wallet: Wallet) -> Turn | None:
     commands = message.commands
-    if any(not command.is_correction() for command in commands[1:]):
+    if not all(command.amends_previous() for command in commands[1:]):
         return _ask_which_command(commands, state)
     draft = _apply_commands(message, state)
     if draft is None:

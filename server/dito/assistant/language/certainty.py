@@ -42,15 +42,13 @@ SAVINGS = compile_pattern(r"savings?")
 
 
 def is_uncertain(words: Utterance) -> bool:
+    if words.contains(SECOND_DESTINATION) or _may_mean_bank_savings(words):
+        return True
     clauses = [
         clause
         for clause in words.remove(INDIRECT_REQUEST).split_before(CLAUSE_START)
         if any(isinstance(token.entity, Amount | Mention) for token in clause.tokens)
     ]
-    if words.contains(SECOND_DESTINATION):
-        return True
-    if _may_mean_bank_savings(words):
-        return True
     amount = words.get_entity(Amount)
     # A number without a currency may be a time or a count, so nothing near it may be unknown.
     is_bare_number = amount is not None and amount.currency is None

@@ -54,8 +54,10 @@ FURTHER_PAYMENT = compile_pattern(r"^(?:and|also|then) pay (?:the|my|rent)")
 CONTRADICTIONS = {
     Action.SEND: compile_pattern(r"(?<!<note> )from <person>", rf"{OWN_REQUEST}(?! (?:that )?you)"),
     Action.REQUEST: compile_pattern(
-        r"(?:request|requesting|ask for|send me)(?: an?)? transfer(?! request).* to <person>",
-        r"request(?:ing)? to (?:make|send|pay|transfer)|request <amount> (?:to )?be .*to <person>",
+        r"(?:request|requesting|ask for|send me)(?: \S+){0,2} transfer.* to <person>",
+        r"transfer request.* to <person>|<funding> .*to <person>",
+        r"request(?:ing)? to (?:make|send|pay|transfer)",
+        r"request .*be (?:sent|paid|transferred).* to <person>",
         r"borrow .*to <person>",
         rf"{LEADING_SEND}(?!.* (?:request|invoice|bill|reminder)(?!\S))",
     ),
@@ -64,10 +66,9 @@ OUTGOING_PAYMENT = compile_pattern(
     r"(?:send|pay|transfer|give) (?:<person> <amount>|<amount> .*to <person>)",
     r"(?:make|send) a payment(?! request).* to <person>",
 )
-NOT_ENTITY_OR_FILLER = compile_pattern(
-    rf"(?!(?:<\w+>|{PUNCTUATION}|please|thanks(?! <person>)|ok|okay|to|from|for|in|on|with|and|my"
-    r"|the|just|only"
-    r"|until|starting|now|once|use|how|what|about|let|us|do|say|yes|too)(?!\S))\S+"
+ENTITY_OR_FILLER = compile_pattern(
+    rf"<\w+>|{PUNCTUATION}|please|thanks(?! <person>)|ok|okay|yes|too|just|only|now|once",
+    r"to|from|for|in|on|with|and|my|the|until|starting|use|how|what|about|let|us|do|say",
 )
 
 
@@ -105,6 +106,12 @@ class Command:
         """Return True for "actually" and "instead", but not for "make it private"."""
         return self.words.contains(RETRACTION)
 
+    def amends_previous(self) -> bool:
+        """Return whether this corrects an earlier command of its message, or adds a payment."""
+        if self.slots.people:
+            return self.is_retraction() and not self.adds_people()
+        return self.is_correction()
+
     def refers_back(self) -> bool:
         return self.is_correction() or self.words.contains(BACK_REFERENCE)
 
@@ -118,7 +125,7 @@ class Command:
         return self.words.contains(REMOVAL)
 
     def has_only_values(self) -> bool:
-        return not self.words.contains(NOT_ENTITY_OR_FILLER)
+        return not self.words.remove(ENTITY_OR_FILLER)
 
     def is_off_topic(self) -> bool:
         """Keep "book a table for 4" from answering "How much?"."""

@@ -4,6 +4,7 @@ import re
 from collections import defaultdict
 from collections.abc import Iterable, Sequence
 from dataclasses import dataclass
+from typing import NamedTuple
 from uuid import UUID
 
 from rapidfuzz import process
@@ -17,8 +18,7 @@ LONG_NAME_LENGTH = 6
 QUALIFIER_PATTERN = re.compile(f"{TITLE}|{RELATION}")
 
 
-@dataclass(frozen=True, slots=True)
-class NamedRecord:
+class NamedRecord(NamedTuple):
     id: UUID
     name: str
     handle: str = ""

@@ -195,6 +195,7 @@ def test_unclear_direction_is_asked_for(text):
         ("pay Sam 5, then ask Ana for 7", ["Pay Sam 5", "Ask Ana for 7"]),
         ("pay Sam 5 and settle up the Rio tab", ["Pay Sam 5", "Settle up the Rio tab"]),
         ("buy 9 euros and send them to Ana", ["Buy 9 euros", "Send them to Ana"]),
+        ("pay Sam 5 and make the next 7 to Ana", ["Pay Sam 5", "Make the next 7 to Ana"]),
         ("send 50 to Sam and Maria", ["Sam", "Maria"]),
         ("send 50 to Sam and zed", ["Sam", "zed"]),
     ],

@@ -6,6 +6,7 @@ import time_machine
 from django.utils import timezone
 from rest_framework.test import APIClient
 
+from dev.factories import create_sample_contact
 from dev.testing import create_client, get_balances, post_action, run_concurrently
 from dito.assistant.selectors import get_pending_slot
 
@@ -151,6 +152,14 @@ def test_suggestions_use_the_users_contacts(api, contact):
     suggestions = api.get("/assistant/suggestions").json()["suggestions"]
 
     assert suggestions[0]["text"] == "Send Alex 20 dollars"
+
+
+def test_suggestion_never_uses_an_ambiguous_first_name(api, user, contact):
+    create_sample_contact(owner=user, name="Alex Chen")
+
+    suggestions = api.get("/assistant/suggestions").json()["suggestions"]
+
+    assert suggestions[0]["text"] == "Send Alex Chen 20 dollars"
 
 
 @pytest.mark.parametrize("fixture_name", ["user", "tab"])
