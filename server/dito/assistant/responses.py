@@ -3,6 +3,7 @@
 from dataclasses import dataclass, replace
 
 from dito.accounts.models import User
+from dito.assistant.answers.navigation import answer_navigation
 from dito.assistant.answers.topics import answer_question
 from dito.assistant.dialogue.state import (
     ClarificationNeededError,
@@ -10,6 +11,7 @@ from dito.assistant.dialogue.state import (
     Instruction,
     Link,
     LinkedRefusalError,
+    Navigation,
     Reply,
     ReplyKind,
     Wallet,
@@ -51,6 +53,8 @@ def prepare_response(*, user: User, text: str, state: DialogueState) -> Response
         if isinstance(turn.outcome, Question):
             reply = answer_question(user=user, question=turn.outcome, wallet=wallet)
             return Response(reply, turn.state)
+        if isinstance(turn.outcome, Navigation):
+            return Response(answer_navigation(user=user, navigation=turn.outcome), turn.state)
         if isinstance(turn.outcome, Instruction):
             return _propose(user, turn.outcome, turn.state, wallet)
     except ClarificationNeededError as error:

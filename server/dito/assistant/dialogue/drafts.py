@@ -55,6 +55,8 @@ def _continues_draft(command: Command, draft: Draft, state: DialogueState) -> bo
     if command.intent is None:
         return _is_follow_up(command, draft, is_proposed=is_proposed)
     action, new, old = command.intent.action, command.slots, draft.slots
+    if action is Action.EXCHANGE and not command.intent.is_explicit and not is_proposed:
+        return True
     if action in SAVINGS_ACTIONS and draft.action in PERSON_ACTIONS:
         # In "take it out of my savings", savings is where the payment should come from.
         is_funding = action is Action.SAVINGS_OUT and (command.refers_back() or bool(old.people))

@@ -65,7 +65,7 @@ SCREENS = {
     Screen.CONTACTS: ("Here are your contacts.", "Open Contacts", "/contacts"),
     Screen.TABS: ("You can start and manage tabs in Tabs.", "Open Tabs", "/tabs"),
     Screen.RECURRING: (
-        "You can pause, resume or delete a repeating transfer in Recurring.",
+        "I haven't stopped or changed anything. You can pause or delete a repeating transfer here.",
         "Open Recurring",
         "/recurring",
     ),

@@ -56,11 +56,13 @@ def _resolve_recipient(slots: Slots, wallet: Wallet, *, question: str) -> NamedR
             options=references.create_contact_options(records, contacts),
             link=None if records else Link("Add a contact", "/contacts/new"),
         )
-    names = [person.text for person in slots.people[: references.MAX_OPTION_COUNT]]
+    names = [wallet.get_name(person) for person in slots.people[: references.MAX_OPTION_COUNT]]
     raise ClarificationNeededError(
         SlotName.RECIPIENT,
         f"You named {join_words(names)}, and I prepare one payment at a time. Who is this one for?",
-        options=tuple(Option(name, name) for name in names),
+        options=tuple(
+            Option(name, person.text) for name, person in zip(names, slots.people, strict=False)
+        ),
     )
 
 

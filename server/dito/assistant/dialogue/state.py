@@ -7,7 +7,8 @@ from enum import StrEnum
 from typing import Literal
 from uuid import UUID
 
-from dito.assistant.language.entities import Person, PixTarget
+from dito.assistant.language.conversation import Screen
+from dito.assistant.language.entities import Amount, Person, PixTarget
 from dito.assistant.language.intents import Action
 from dito.assistant.language.names import NamedRecord
 from dito.assistant.language.parser import ParsingContext
@@ -104,7 +105,8 @@ class Wallet:
     def get_name(self, person: Person) -> str:
         """Return the contact's saved name, or the name as typed if it is not a contact's."""
         contact_id = person.get_resolved_id()
-        return self.parsing.contacts.records[contact_id].name if contact_id else person.text
+        contact = self.parsing.contacts.records.get(contact_id) if contact_id else None
+        return contact.name if contact else person.text
 
 
 @dataclass(frozen=True)
@@ -134,6 +136,17 @@ class Instruction:
 
     def format_amount(self) -> str:
         return format_money(self.amount_minor, self.currency)
+
+
+@dataclass(frozen=True)
+class Navigation:
+    """A task that belongs to another screen, with what the message said about it."""
+
+    screen: Screen
+    contact_id: UUID | None
+    amount: Amount | None
+    # Which way a money request goes.
+    direction: Literal["incoming", "outgoing"]
 
 
 class ClarificationNeededError(Exception):

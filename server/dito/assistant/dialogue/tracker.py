@@ -13,14 +13,15 @@ from dito.assistant.dialogue.state import (
     DialogueState,
     Draft,
     Instruction,
+    Navigation,
     Reply,
     SlotName,
     Wallet,
 )
 from dito.assistant.dialogue.wording import create_option
 from dito.assistant.language.commands import Command
-from dito.assistant.language.conversation import Screen, Signal
-from dito.assistant.language.entities import Person
+from dito.assistant.language.conversation import OWN_REQUEST_CHANGE, STOP_TRANSFER, Screen, Signal
+from dito.assistant.language.entities import Amount, Person
 from dito.assistant.language.intents import Action
 from dito.assistant.language.normalize import count_tokens
 from dito.assistant.language.parser import ParsedMessage, parse_message
@@ -35,7 +36,7 @@ MAX_TOKEN_COUNT = 120
 class Turn:
     """`state.proposal_id` is None if the message replaced or cancelled the open Proposal."""
 
-    outcome: Instruction | Question | Reply
+    outcome: Instruction | Question | Navigation | Reply
     state: DialogueState
 
 
@@ -47,13 +48,26 @@ def interpret_message(text: str, *, state: DialogueState, wallet: Wallet) -> Tur
     message = substitute_answer(parse_message(text, context), state=state, context=context)
     if message.signal is not None:
         return _handle_signal(message, state, wallet)
+    if state.draft is None and message.words.contains(STOP_TRANSFER):
+        return Turn(_create_navigation(message, Screen.RECURRING), state)
     if message.screen is not None and _is_navigation(message):
-        return Turn(replies.create_navigation_reply(message.screen), state)
+        return Turn(_create_navigation(message, message.screen), state)
     if not _is_question(message) and (turn := _handle_commands(message, state, wallet)):
         return turn
     if message.has_negated_command and message.topic is None:
         return _cancel(state, fallback=replies.NOTHING_PREPARED)
     return _handle_question(message, state, wallet)
+
+
+def _create_navigation(message: ParsedMessage, screen: Screen) -> Navigation:
+    words = message.words
+    person = words.get_entity(Person)
+    return Navigation(
+        screen,
+        contact_id=person.get_resolved_id() if person else None,
+        amount=words.get_entity(Amount),
+        direction="outgoing" if words.contains(OWN_REQUEST_CHANGE) else "incoming",
+    )
 
 
 def _is_navigation(message: ParsedMessage) -> bool:

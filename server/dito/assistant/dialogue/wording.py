@@ -43,8 +43,10 @@ def format_period(period: DateRange, *, today: date) -> str:
     start, end = (format_day(day, today=today) for day in (period.start, min(period.end, today)))
     if period.start == period.end:
         return format_on_day(period.start, today=today)
+    if period.start == today:
+        return f"since {format_date(today, 'EEEE', locale='en')} (today)"
     if period.end >= today:
-        return "today" if period.start == today else f"since {start}"
+        return f"since {start}"
     is_whole_month = period.start.day == 1 and period.end == period.start + relativedelta(day=31)
     if is_whole_month:
         return f"in {format_date(period.start, 'MMMM y', locale='en')}"

@@ -31,8 +31,9 @@ HEAD = compile_pattern(
     MONEY_NOUN,
     r"making|do|doing|get|use|initiate|start|create|process|complete|perform|arrange|tell|remind",
     r"pull|log|record|turn|trade|share|square|stash|borrow|receive|purchase|switch|top",
-    r"paid|spent|covered|bought|was",
+    r"paid|spent|covered|bought",
 )
+STATED_COST = compile_pattern(r"was <amount>")
 AMOUNT = compile_pattern(r"<amount>")
 SECOND_DESTINATION = compile_pattern(
     r"<currency> (?:and|or)(?: to| into)? <currency>|<tab> .*<tab>|<tab> (?:and|or) the"
@@ -70,6 +71,8 @@ def _may_mean_bank_savings(words: Utterance) -> bool:
 
 
 def _has_unknown_frame(clause: Utterance) -> bool:
+    if clause.contains(STATED_COST):
+        return False
     head = clause.find_span(HEAD) or clause.find_span(AMOUNT)
     frame = head.get_preceding_text().split() if head else []
     return any(word.isalpha() and word not in FRAME_WORDS for word in frame)

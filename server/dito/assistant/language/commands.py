@@ -40,7 +40,7 @@ REMOVAL = compile_pattern(r"(?:remove|without|drop|except|exclude) <person>")
 VERB = compile_pattern(r"i owe", COMMAND_VERB)
 OWN_EXPENSE = compile_pattern(
     r"i(?: just| have| already)? (?:paid|spent|covered|got|bought)",
-    r"(?:it|that|total|bill) was <amount>",
+    r"(?<!balance )was <amount>",
 )
 OTHER_PAYER = compile_pattern(
     r"(?:<person>|he|she|they)(?: just| has| already)? (?:paid|spent|covered|bought)",

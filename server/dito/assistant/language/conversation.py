@@ -73,6 +73,12 @@ OPTION_NUMBER = re.compile(
     r"(?: one| option| contact| 1st)?"
 )
 
+# With nothing in progress, this is about a transfer that already repeats.
+STOP_TRANSFER = compile_pattern(
+    r"(?:stop|pause|resume|skip|cancel) (?:the|my)(?: next)? (?:transfer|payment)s? to <person>",
+    r"(?:stop|pause) (?:paying|sending)(?: money)?(?: to)? <person>",
+)
+OWN_REQUEST_CHANGE = compile_pattern(r"cancel|my request")
 OWN_BALANCE = r"(?:to|into) my (?:\S+ )?(?:balance|wallet|account)"
 SCREEN_PATTERNS = {
     Screen.RECURRING: compile_pattern(

@@ -4,7 +4,8 @@ import re
 from dataclasses import dataclass
 from enum import StrEnum
 
-from dito.assistant.language.entities import FundingSource
+from dito.assistant.language.currencies import DOLLAR
+from dito.assistant.language.entities import Amount, FundingSource
 from dito.assistant.language.utterance import Utterance, compile_pattern
 from dito.assistant.language.vocabulary import (
     COMMAND_VERB,
@@ -83,6 +84,7 @@ SAVINGS_OUT = compile_pattern(
     rf"<funding>{GAP} (?:to|into) (?:my |the )?(?:\S+ )?(?:balance|wallet|<currency>)",
     r"^<amount> <funding>$",
 )
+EMPTY_SAVINGS = compile_pattern(rf"(?:empty|withdraw(?: all)?(?: of)?|cash out) {OWN_SAVINGS}")
 SAVINGS_IN = compile_pattern(
     rf"(?:{SEND_VERB}|put|add|deposit|save|stash|stick|throw|park|^<amount>){GAP}"
     rf" (?:to|into|in) {OWN_SAVINGS}",
@@ -142,6 +144,7 @@ IMPLIED_SEND = compile_pattern(
     r"(?:a|another|money|funds?|bank) (?:payment|transfer)|(?:to|help) pay",
     rf"(?:get|put|place|add|shift|credit|have){GAP} {MONEY}{GAP} (?:to|in|into) {SOMEONE}",
 )
+IMPLIED_EXCHANGE = compile_pattern(r"^i (?:need|want) <amount>$")
 IMPLIED_REQUEST = compile_pattern(r"^<amount>(?: <note>)? from <person>")
 RECURRING = compile_pattern(
     r"^(?!.*(?:request|<pix>|savings|<tab>)).*"
@@ -173,9 +176,15 @@ def classify_intent(words: Utterance) -> Intent | None:
     if words.contains(BILL_PAYMENT):
         return None
     if not words.contains(OTHER_PARTY):
+        if words.contains(EMPTY_SAVINGS):
+            return Intent(Action.SAVINGS_OUT)
         if FundingSource("savings") in words.get_entities(FundingSource):
             if words.contains(SAVINGS_OUT):
                 return Intent(Action.SAVINGS_OUT)
         elif words.contains(SAVINGS_IN):
             return Intent(Action.SAVINGS_IN)
+    amount = words.get_entity(Amount)
+    # "I need 20000 yen" is a purchase. "I need 50 dollars" says nothing about where from.
+    if words.contains(IMPLIED_EXCHANGE) and amount and amount.currency not in (None, DOLLAR):
+        return Intent(Action.EXCHANGE, is_explicit=False)
     return next((intent for pattern, intent in ACTION_RULES if words.contains(pattern)), None)

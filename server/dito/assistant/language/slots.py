@@ -59,7 +59,7 @@ TARGET_CURRENCY = compile_pattern(
     rf"(?: me)? {DETERMINER}<currency>"
 )
 BOUGHT_AMOUNT = compile_pattern(
-    r"(?:buy|purchase|get)(?: me)? <amount>(?!(?: worth)? (?:of|in) <currency>)",
+    r"(?:buy|purchase|get|need|want)(?: me)? <amount>(?!(?: worth)? (?:of|in) <currency>)",
     r"<currency> (?:to|into|for) <amount>",
 )
 # "Buy 100 dollars in euros" does not say which side is bought.
@@ -84,6 +84,7 @@ BETWEEN = compile_pattern(r"between|among")
 # In "20 to Ana for lunch with Sam", Sam is not a recipient.
 COMPANION = compile_pattern(r"(?<=<note> )with <person>(?: (?:and|,) <person>)*")
 RECIPIENT_PURCHASE = compile_pattern(r"(?<=> )to (?:buy|purchase|get|exchange for) <currency>")
+COUNTED_OBJECT = compile_pattern(r"(?:the|those|these|both) <quantity>")
 PRIMARY_PERSON = compile_pattern(r"(?:to|from|pay|send|ask|owe) <person>|<person> owes")
 SAVINGS_ACCOUNT = compile_pattern(r"savings? (?:account|balance|pot)")
 OTHER_ACCOUNT = compile_pattern(
@@ -152,7 +153,9 @@ def _extract_amount(words: Utterance) -> Amount | None:
         for amount in amounts
     )
     # A stray number may be the rest of the amount, split off by a misspelled word.
-    has_stray_number = words.get_entity(Quantity) and not words.contains(DEFERRAL)
+    has_stray_number = words.remove(COUNTED_OBJECT).get_entity(Quantity) and not words.contains(
+        DEFERRAL
+    )
     if has_conflict or has_stray_number or words.contains(AMBIGUOUS_PURCHASE):
         is_one_currency = all(amount.currency in (None, first.currency) for amount in amounts)
         return Amount(None, first.currency if is_one_currency else None, "unclear")

@@ -144,3 +144,34 @@ def test_query_count_does_not_grow_with_the_users_data(api, say, user, contact, 
         post_action(api, "/splits", contactIds=[friend.id], amountMinor=10_00, currency="USD")
 
     assert count_queries() == query_count
+
+
+@pytest.mark.parametrize(
+    ("text", "expected_path"),
+    [
+        ("top up 100", "/add-funds"),
+        ("add 100 dollars", "/add-funds?currency=USD&amountMinor=10000"),
+        ("withdraw to my card", "/withdraw"),
+        ("pause my recurring transfer", "/recurring"),
+        ("pay the request", "/activity"),
+        ("create a tab for Paris", "/tabs"),
+        ("add Zed as a contact", "/contacts/new"),
+        ("delete my account", "/profile"),
+    ],
+)
+def test_task_of_another_screen_links_to_it(say, text, expected_path):
+    assert say(text)["link"]["path"] == expected_path
+
+
+def test_stopping_a_transfer_links_to_its_schedule(api, say, contact):
+    body = {"contactId": contact.id, "amountMinor": 10_00, "currency": "USD", "frequency": "weekly"}
+    schedule = post_action(api, "/recurring", startDate=timezone.now().date(), **body).json()
+
+    assert say("stop the transfer to alex")["link"]["path"] == f"/recurring/{schedule['id']}"
+
+
+def test_cancelling_a_request_links_to_it(api, say, contact):
+    body = {"contactId": contact.id, "amountMinor": 5_00, "currency": "USD"}
+    request = post_action(api, "/requests", **body).json()
+
+    assert say("cancel my request to alex")["link"]["path"] == f"/requests/{request['id']}"
