@@ -23,9 +23,9 @@ def test_validation_error_names_each_field_in_camel_case(api):
 
     assert body == {
         "code": "validation_error",
-        "message": "Dito doesn't support that currency.",
+        "message": "Dito doesn’t support that currency.",
         "fields": {
-            "toCurrency": ["Dito doesn't support that currency."],
+            "toCurrency": ["Dito doesn’t support that currency."],
             "amountMinor": ["Enter an amount greater than 0."],
         },
     }
