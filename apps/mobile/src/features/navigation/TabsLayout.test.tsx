@@ -1,4 +1,15 @@
-import { buildHome, pressButton, renderRoutes, screen, userEvent } from '@dev/testing';
+import { router } from 'expo-router';
+import { Modal } from 'react-native';
+
+import {
+  act,
+  advanceTime,
+  buildHome,
+  pressButton,
+  renderRoutes,
+  screen,
+  userEvent,
+} from '@dev/testing';
 
 import { TabsLayout } from './TabsLayout';
 
@@ -43,4 +54,14 @@ it('disables money actions in the menu for an unverified user', async () => {
   await pressButton('Open actions');
 
   expect(screen.getByRole('button', { name: /^Send/ })).toBeDisabled();
+});
+
+it('closes the menu when a link opens another screen', async () => {
+  await renderTabs();
+  await pressButton('Open actions');
+
+  act(() => router.navigate('/requests/request-1'));
+  await advanceTime(1);
+
+  expect(screen.UNSAFE_getByType(Modal).props.visible).toBe(false);
 });

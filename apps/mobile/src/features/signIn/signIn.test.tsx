@@ -119,3 +119,12 @@ it('sends a new code after the resend delay', async () => {
 
   expect(backend.getRequests('POST /auth/code')).toHaveLength(2);
 });
+
+it('offers autofill and Paste for the code', async () => {
+  await submitEmail('sam@example.com');
+
+  const input = await screen.findByLabelText('Six-digit code');
+
+  expect(input).toHaveProp('autoComplete', 'one-time-code');
+  expect(input).not.toHaveProp('caretHidden', true);
+});
