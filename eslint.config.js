@@ -3,6 +3,14 @@ const { defineConfig, globalIgnores } = require('eslint/config');
 
 const SOURCE = './apps/mobile/src';
 const TEST_FILES = ['**/*.test.{ts,tsx}'];
+const DATE_FNS_INDEX = {
+  name: 'date-fns',
+  message: 'Import date-fns/<function>: Metro bundles the whole index.',
+};
+const FEATURE_INTERNALS = {
+  group: ['@/features/*/*'],
+  message: 'Import another feature through its index.ts.',
+};
 
 module.exports = defineConfig([
   globalIgnores([
@@ -29,10 +37,7 @@ module.exports = defineConfig([
     files: ['apps/mobile/{app,src}/**', 'apps/mobile/index.tsx'],
     ignores: TEST_FILES,
     rules: {
-      'no-restricted-imports': [
-        'error',
-        { name: 'date-fns', message: 'Import date-fns/<function>: Metro bundles the whole index.' },
-      ],
+      'no-restricted-imports': ['error', DATE_FNS_INDEX],
       'import/no-restricted-paths': [
         'error',
         {
@@ -43,6 +48,16 @@ module.exports = defineConfig([
             { target: `${SOURCE}/{api,i18n,services,ui}/**`, from: `${SOURCE}/review` },
           ],
         },
+      ],
+    },
+  },
+  {
+    files: ['apps/mobile/src/features/**'],
+    ignores: TEST_FILES,
+    rules: {
+      'no-restricted-imports': [
+        'error',
+        { paths: [DATE_FNS_INDEX], patterns: [FEATURE_INTERNALS] },
       ],
     },
   },

@@ -8,7 +8,7 @@ import { useConnectivity } from './connectivity';
 import { toApiError } from './errors';
 import { OfflineBanner } from './OfflineBanner';
 
-interface QueryStateProps<TData> {
+export interface QueryStateProps<TData> {
   query: Pick<
     UseQueryResult<TData, unknown>,
     'data' | 'dataUpdatedAt' | 'error' | 'isRefetchError'

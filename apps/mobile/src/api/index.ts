@@ -1,13 +1,15 @@
 export { ApiProvider } from './ApiProvider';
 export { setApiUrl, setBearerToken, subscribeToTokenRejection } from './client';
 export { useConnectivity, type Connectivity } from './connectivity';
+export { ErrorBanner } from './ErrorBanner';
 export { getErrorMessage, setFormErrors, toApiError, type ApiError } from './errors';
 export * from './generated/@tanstack/react-query.gen';
 export * from './generated/sdk.gen';
 export type * from './generated/types.gen';
 export { OfflineBanner } from './OfflineBanner';
 export { getCreatedAt, PagedList, type PagedListProps } from './PagedList';
-export { PAGINATION } from './pagination';
+export { flattenPages, PAGINATION } from './pagination';
+export { QueryGate } from './QueryGate';
 export { QueryState } from './QueryState';
 export { refreshQueries } from './refresh';
 export { UPLOAD_OPTIONS } from './upload';

@@ -24,7 +24,7 @@ const dimmedColors: Partial<Record<ColorName, ColorName>> = {
   onBrand: 'onBrandSecondary',
 };
 
-type AmountProps = Pick<TextProps, 'align' | 'weight' | 'testID'> & {
+export type AmountProps = Pick<TextProps, 'align' | 'weight' | 'testID'> & {
   amountMinor: number;
   currency: CurrencyCode;
   /** `title2` and larger fill their parent's width, shrink to fit, and dim the symbol and cents. */

@@ -3,12 +3,10 @@ import { StyleSheet, View } from 'react-native';
 
 import { QueryState, type TransactionDetail } from '@/api';
 import { useTranslation } from '@/i18n';
-import { useServices } from '@/services';
 import {
-  Amount,
   Badge,
   Banner,
-  DetailRow,
+  DetailSummary,
   Group,
   IconButton,
   IconTile,
@@ -18,8 +16,6 @@ import {
   Skeleton,
   SkeletonList,
   spacing,
-  Text,
-  useToast,
 } from '@/ui';
 
 import { STATUS_APPEARANCES } from './appearances';
@@ -29,11 +25,12 @@ import {
   getDisplayedAmounts,
   getRecordFacts,
   hasMovedNoMoney,
-  type Fact,
 } from './describeTransaction';
+import { FactGroup } from './FactGroup';
 import { useTransaction } from './queries';
 import { TransactionActions } from './TransactionActions';
 import { TransactionIcon } from './TransactionIcon';
+import { useShareReceipt } from './useShareReceipt';
 
 const ICON_SIZE = 64;
 
@@ -47,18 +44,11 @@ const REFERENCE_LINKS = {
 export function TransactionScreen() {
   const { t } = useTranslation();
   const { id } = useLocalSearchParams<{ id: string }>();
-  const { shareService } = useServices();
-  const showToast = useToast();
+  const shareReceipt = useShareReceipt();
   const query = useTransaction(id);
   const transaction = query.data;
   // A type's name, such as "Sent", claims that the money moved.
   const isCompleted = transaction?.status === 'completed';
-
-  function shareReceipt(receipt: string) {
-    shareService
-      .shareText(receipt)
-      .catch(() => showToast({ kind: 'error', message: t('activity.detail.shareFailed') }));
-  }
 
   return (
     <Screen
@@ -87,22 +77,16 @@ function TransactionDetails({ transaction }: { transaction: TransactionDetail })
 
   return (
     <>
-      <View style={styles.summary}>
-        <TransactionIcon transaction={transaction} size={ICON_SIZE} />
-        <View style={styles.summaryTexts}>
-          <Amount
-            {...getDisplayedAmounts(transaction).primary}
-            variant="display"
-            align="center"
-            signed
-            struck={hasMovedNoMoney(transaction)}
-          />
-          <Text variant="headline" align="center">
-            {title}
-          </Text>
-        </View>
-        <Badge label={t(`activity.statuses.${status}`)} {...STATUS_APPEARANCES[status]} />
-      </View>
+      <DetailSummary
+        icon={<TransactionIcon transaction={transaction} size={ICON_SIZE} />}
+        amount={{
+          ...getDisplayedAmounts(transaction).primary,
+          signed: true,
+          struck: hasMovedNoMoney(transaction),
+        }}
+        title={title}
+        badge={<Badge label={t(`activity.statuses.${status}`)} {...STATUS_APPEARANCES[status]} />}
+      />
       {status === 'failed' && (
         <Banner
           tone="negative"
@@ -136,20 +120,10 @@ function TransactionDetails({ transaction }: { transaction: TransactionDetail })
   );
 }
 
-function FactGroup({ facts }: { facts: Fact[] }) {
-  return (
-    <Group>
-      {facts.map((fact) => (
-        <DetailRow key={fact.label} {...fact} />
-      ))}
-    </Group>
-  );
-}
-
 function DetailSkeleton() {
   return (
     <>
-      <View style={styles.summary}>
+      <View style={styles.skeleton}>
         <Skeleton width={ICON_SIZE} height={ICON_SIZE} radius={radius.pill} />
         <Skeleton width={180} height={44} radius={radius.tile} />
         <Skeleton width={110} />
@@ -160,6 +134,5 @@ function DetailSkeleton() {
 }
 
 const styles = StyleSheet.create({
-  summary: { alignItems: 'center', gap: spacing.md },
-  summaryTexts: { alignSelf: 'stretch' },
+  skeleton: { alignItems: 'center', gap: spacing.md },
 });

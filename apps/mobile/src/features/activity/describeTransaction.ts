@@ -68,7 +68,7 @@ export function getRecordFacts({ id, type, party, note, createdAt }: Transaction
         handle: party.person.handle,
       }),
     },
-    note !== '' && { label: i18n.t('activity.detail.note'), value: note },
+    note !== '' && { label: i18n.t('notes.label'), value: note },
     { label: i18n.t('activity.detail.date'), value: formatDateTime(createdAt) },
     {
       label: i18n.t('activity.detail.reference'),

@@ -9,6 +9,7 @@ import {
 } from '@tanstack/react-query';
 
 import {
+  flattenPages,
   getHomeQueryKey,
   getStatement,
   getTransactionOptions,
@@ -34,7 +35,7 @@ export function useTransactions(filters: TransactionFilters) {
   return useInfiniteQuery({
     ...listTransactionsInfiniteOptions({ query: filters }),
     ...PAGINATION,
-    select: ({ pages }) => pages.flatMap((page) => page.results),
+    select: flattenPages,
     // While offline the previous rows would stay for good and pass for the new filter's result.
     placeholderData: isOnline ? keepPreviousData : undefined,
   });
@@ -44,7 +45,7 @@ export function useOpenRequests() {
   return useInfiniteQuery({
     ...listRequestsInfiniteOptions({ query: { status: 'open' } }),
     ...PAGINATION,
-    select: ({ pages }) => pages.flatMap((page) => page.results),
+    select: flattenPages,
   });
 }
 

@@ -1,8 +1,7 @@
 import type { ReactNode } from 'react';
 
-import { QueryState, type Money } from '@/api';
+import { QueryGate, type Money } from '@/api';
 import { MoneyGate } from '@/session';
-import { Screen } from '@/ui';
 
 import { useBalances } from './queries';
 
@@ -17,13 +16,9 @@ export function BalancesGate({ title, children }: BalancesGateProps) {
 
   return (
     <MoneyGate title={title}>
-      {query.data ? (
-        children(query.data)
-      ) : (
-        <Screen title={title}>
-          <QueryState query={query} />
-        </Screen>
-      )}
+      <QueryGate title={title} query={query}>
+        {children}
+      </QueryGate>
     </MoneyGate>
   );
 }

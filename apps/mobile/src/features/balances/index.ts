@@ -1,4 +1,5 @@
 export { BalancesGate } from './BalancesGate';
-export { chooseCurrency, chooseSourceCurrency, getBalanceMinor } from './selectors';
+export { chooseCurrency, getBalanceMinor } from './selectors';
 export { SourceCurrencyRow } from './SourceCurrencyRow';
 export { useBalances } from './queries';
+export { useSourceCurrency } from './useSourceCurrency';

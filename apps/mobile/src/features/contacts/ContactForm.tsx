@@ -42,7 +42,7 @@ export function ContactForm({
           inputMode="email"
           autoCapitalize="none"
           autoCorrect={false}
-          returnKeyType="next"
+          enterKeyHint="next"
           submitBehavior="submit"
           onSubmitEditing={() => form.setFocus('name')}
         />
@@ -59,7 +59,7 @@ export function ContactForm({
         hint={t('contacts.form.nameHint')}
         maxLength={MAX_NAME_LENGTH}
         autoCapitalize="words"
-        returnKeyType="done"
+        enterKeyHint="done"
         onSubmitEditing={submit}
       />
       {errors.root && <Banner tone="negative" message={errors.root.message} />}

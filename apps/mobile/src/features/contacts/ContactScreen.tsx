@@ -7,6 +7,7 @@ import { useTranslation } from '@/i18n';
 import {
   Avatar,
   Button,
+  ButtonRow,
   ConfirmSheet,
   DetailRow,
   goBack,
@@ -97,21 +98,19 @@ function AccountDetails({ contact }: { contact: Contact }) {
           <DetailRow label={t('contacts.detail.email')} value={contact.email} />
         )}
       </Group>
-      <View style={styles.paymentButtons}>
+      <ButtonRow>
         <Button
           icon="arrow-up"
           label={t('send.title')}
-          style={styles.paymentButton}
           onPress={() => router.push(`/send?contactId=${contact.id}`)}
         />
         <Button
           variant="secondary"
           icon="arrow-down"
           label={t('requests.title')}
-          style={styles.paymentButton}
           onPress={() => router.push(`/request?contactId=${contact.id}`)}
         />
-      </View>
+      </ButtonRow>
     </>
   );
 }
@@ -119,6 +118,4 @@ function AccountDetails({ contact }: { contact: Contact }) {
 const styles = StyleSheet.create({
   summary: { alignItems: 'center', gap: spacing.md },
   buttons: { gap: spacing.sm, marginTop: 'auto' },
-  paymentButtons: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  paymentButton: { flexGrow: 1, minWidth: 130 },
 });

@@ -2,11 +2,12 @@ import { keepPreviousData, useInfiniteQuery, useMutation, useQuery } from '@tans
 
 import {
   createContact,
+  flattenPages,
   getContactOptions,
   listContactsInfiniteOptions,
   lookUpHandle,
-  removeContact,
   PAGINATION,
+  removeContact,
   updateContact,
   useIdempotentMutation,
 } from '@/api';
@@ -20,7 +21,7 @@ export function useContacts(search: string) {
   return useInfiniteQuery({
     ...listContactsInfiniteOptions({ query: { search } }),
     ...PAGINATION,
-    select: (data) => data.pages.flatMap((page) => page.results),
+    select: flattenPages,
     placeholderData: keepPreviousData,
   });
 }

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 
-import { getErrorMessage, QueryState, type Deletion } from '@/api';
+import { ErrorBanner, getErrorMessage, QueryState, type Deletion } from '@/api';
 import { formatDate, useTranslation } from '@/i18n';
 import {
   Banner,
@@ -79,7 +79,7 @@ function DeletionActions({ deletion: { requestedAt, blockers } }: { deletion: De
 
   return (
     <>
-      {withdrawal.isError && <Banner tone="negative" message={getErrorMessage(withdrawal.error)} />}
+      <ErrorBanner error={withdrawal.error} />
       {(!requestedAt || state === 'ready') && (
         <Button
           label={t(`deletion.${state}.action`)}

@@ -24,7 +24,7 @@ export function useRequestDeletion() {
   const { signOut } = useSession();
 
   return useIdempotentMutation({
-    mutationFn: (_variables: void, idempotencyKey) => requestDeletion({ body: { idempotencyKey } }),
+    mutationFn: (_: void, idempotencyKey) => requestDeletion({ body: { idempotencyKey } }),
     onSuccess: ({ data: deletion }) => {
       if (deletion.isClosed) {
         signOut();

@@ -1,13 +1,20 @@
 import { useLocalSearchParams } from 'expo-router';
 import { StyleSheet, View } from 'react-native';
 
-import { useTransactions } from '@/features/activity/queries';
-import { StatementButton } from '@/features/activity/StatementButton';
-import { TransactionList } from '@/features/activity/TransactionList';
+import { StatementButton, TransactionList, useTransactions } from '@/features/activity';
 import { getBalanceMinor } from '@/features/balances';
-import { NotFoundScreen } from '@/features/navigation/NotFoundScreen';
 import { getCurrencyName, isCurrencyCode, useTranslation, type CurrencyCode } from '@/i18n';
-import { Amount, CurrencyFlag, EmptyView, radius, Screen, Skeleton, spacing, Text } from '@/ui';
+import {
+  Amount,
+  CurrencyFlag,
+  EmptyView,
+  NotFoundScreen,
+  radius,
+  Screen,
+  Skeleton,
+  spacing,
+  Text,
+} from '@/ui';
 
 import { useHome } from './queries';
 import { QuickActions } from './QuickActions';

@@ -1,8 +1,7 @@
 import { router } from 'expo-router';
 
 import type { Home } from '@/api';
-import { RequestRow } from '@/features/activity/RequestRow';
-import { TransactionRow } from '@/features/activity/TransactionRow';
+import { RequestRow, TransactionRow } from '@/features/activity';
 import { FailedSchedules } from '@/features/recurring';
 import { SavingsCard } from '@/features/savings';
 import { useTranslation } from '@/i18n';

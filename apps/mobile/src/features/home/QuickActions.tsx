@@ -18,7 +18,7 @@ import {
 
 export type QuickAction = { label: string; icon: IconName; href: Href };
 
-const palettes = {
+const PALETTES = {
   brand: {
     enabled: { circle: 'onBrand', icon: 'brand', label: 'onBrand' },
     locked: { circle: 'brandControl', icon: 'onBrandSecondary', label: 'onBrandSecondary' },
@@ -29,7 +29,7 @@ const palettes = {
   },
 } as const;
 
-type QuickActionsProps = { actions: QuickAction[]; surface: keyof typeof palettes };
+type QuickActionsProps = { actions: QuickAction[]; surface: keyof typeof PALETTES };
 
 /** Round buttons for money actions, which are disabled while the user cannot move money. */
 export function QuickActions({ actions, surface }: QuickActionsProps) {
@@ -39,7 +39,7 @@ export function QuickActions({ actions, surface }: QuickActionsProps) {
   const isLargeText = useIsLargeText();
   const isNarrow = useIsNarrowWindow();
   const lock = useMoneyLock();
-  const palette = palettes[surface][lock ? 'locked' : 'enabled'];
+  const palette = PALETTES[surface][lock ? 'locked' : 'enabled'];
 
   return (
     <View style={styles.container}>

@@ -1,6 +1,6 @@
 import type { BottomTabBarProps } from 'expo-router/js-tabs';
 
-import { useHome } from '@/features/home/queries';
+import { useHome } from '@/features/home';
 import { useTranslation } from '@/i18n';
 import { TabBar, type TabBarItem } from '@/ui';
 

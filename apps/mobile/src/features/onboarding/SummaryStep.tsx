@@ -1,10 +1,9 @@
 import { Image } from 'expo-image';
 import { View } from 'react-native';
 
-import { getErrorMessage, toApiError } from '@/api';
+import { ErrorBanner, toApiError } from '@/api';
 import { formatDate, useTranslation } from '@/i18n';
 import {
-  Banner,
   Button,
   createStyles,
   DetailRow,
@@ -41,7 +40,7 @@ export function SummaryStep({ identity, onEditDetails, onRetake }: SummaryStepPr
       title={t('onboarding.title')}
       footer={
         <>
-          {isError && <Banner tone="negative" message={getErrorMessage(error)} />}
+          <ErrorBanner error={error} />
           <Button
             label={canRetry ? t('common.retry') : t('onboarding.summary.submit')}
             loading={isPending}

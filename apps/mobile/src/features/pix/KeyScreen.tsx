@@ -70,7 +70,7 @@ function KeyForm() {
         autoCapitalize="none"
         autoComplete="off"
         autoCorrect={false}
-        returnKeyType="go"
+        enterKeyHint="go"
         onSubmitEditing={submit}
       />
       <KeyTypes

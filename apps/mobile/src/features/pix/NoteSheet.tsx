@@ -1,9 +1,9 @@
 import { useState } from 'react';
 
-import { getErrorMessage, type Transaction } from '@/api';
-import { NoteField } from '@/features/send';
+import { ErrorBanner, type Transaction } from '@/api';
+import { NoteField } from '@/features/notes';
 import { useTranslation } from '@/i18n';
-import { Banner, Button, Sheet, type SheetProps } from '@/ui';
+import { Button, Sheet, type SheetProps } from '@/ui';
 
 import { useUpdateNote } from './queries';
 
@@ -20,14 +20,14 @@ export function NoteSheet({ transaction, visible, onClose }: NoteSheetProps) {
 
   return (
     <Sheet
-      title={t('send.note')}
+      title={t('notes.label')}
       visible={visible}
       onClose={onClose}
       dismissible={!isPending}
       footer={<Button label={t('common.save')} loading={isPending} onPress={saveNote} />}
     >
       <NoteField value={note} onChangeText={setNote} />
-      {error && <Banner tone="negative" message={getErrorMessage(error)} />}
+      <ErrorBanner error={error} />
     </Sheet>
   );
 }

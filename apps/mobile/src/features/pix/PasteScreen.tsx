@@ -75,7 +75,7 @@ function PasteForm() {
         autoCorrect={false}
         // iOS would add a space on each side of pasted text.
         smartInsertDelete={false}
-        returnKeyType="go"
+        enterKeyHint="go"
         submitBehavior="blurAndSubmit"
         onSubmitEditing={() => !isEmpty && submit(code)}
       />

@@ -1,9 +1,9 @@
 import { useLocalSearchParams } from 'expo-router';
 import { useEffect, useEffectEvent, useState } from 'react';
 
-import { QueryState, type PixParse } from '@/api';
+import { QueryGate, type PixParse } from '@/api';
 import { QuoteSummary, useLiveQuote } from '@/features/exchange';
-import { NoteField } from '@/features/send';
+import { NoteField } from '@/features/notes';
 import { formatAmountText, parseAmount, useTranslation } from '@/i18n';
 import { ReviewButton } from '@/review';
 import {
@@ -29,13 +29,9 @@ export function PaymentScreen() {
 
   return (
     <PixGate title={t('pix.payment.title')}>
-      {query.data ? (
-        <PaymentForm parse={query.data} />
-      ) : (
-        <Screen title={t('pix.payment.title')}>
-          <QueryState query={query} />
-        </Screen>
-      )}
+      <QueryGate title={t('pix.payment.title')} query={query}>
+        {(parse) => <PaymentForm parse={parse} />}
+      </QueryGate>
     </PixGate>
   );
 }

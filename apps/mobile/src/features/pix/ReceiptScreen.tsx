@@ -2,15 +2,13 @@ import { router, useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 
 import { QueryState, type PixReceipt, type PixRefund, type Transaction } from '@/api';
-import { getAmountFacts } from '@/features/activity/describeTransaction';
+import { FactGroup, getAmountFacts, useShareReceipt } from '@/features/activity';
 import { formatDateTime, formatMoney, useTranslation } from '@/i18n';
-import { useServices } from '@/services';
 import { useMoneyLock } from '@/session';
 import {
   Amount,
   Banner,
   Button,
-  DetailRow,
   Group,
   IconTile,
   ListRow,
@@ -18,7 +16,6 @@ import {
   Screen,
   Section,
   Skeleton,
-  useToast,
 } from '@/ui';
 
 import { formatProof } from './describeProof';
@@ -29,16 +26,9 @@ import { usePixReceipt } from './queries';
 export function ReceiptScreen() {
   const { t } = useTranslation();
   const { id } = useLocalSearchParams<{ id: string }>();
-  const { shareService } = useServices();
-  const showToast = useToast();
+  const shareReceipt = useShareReceipt();
   const query = usePixReceipt(id);
   const receipt = query.data;
-
-  function shareProof(proof: string) {
-    shareService
-      .shareText(proof)
-      .catch(() => showToast({ kind: 'error', message: t('activity.detail.shareFailed') }));
-  }
 
   return (
     <Screen
@@ -49,7 +39,7 @@ export function ReceiptScreen() {
           <Button
             label={t('activity.detail.share')}
             icon="share-outline"
-            onPress={() => shareProof(formatProof(receipt))}
+            onPress={() => shareReceipt(formatProof(receipt))}
           />
         )
       }
@@ -78,11 +68,7 @@ function Receipt({ receipt }: { receipt: PixReceipt }) {
       <ReceiptActions transaction={transaction} />
       {transaction.status !== 'failed' && (
         <Section title={t('pix.receipt.yourPayment')}>
-          <Group>
-            {getAmountFacts(transaction).map((fact) => (
-              <DetailRow key={fact.label} {...fact} />
-            ))}
-          </Group>
+          <FactGroup facts={getAmountFacts(transaction)} />
         </Section>
       )}
     </>
@@ -118,7 +104,7 @@ function ReceiptActions({ transaction }: { transaction: Transaction }) {
     <>
       <Group>
         <ListRow
-          label={note ? t('send.note') : undefined}
+          label={note ? t('notes.label') : undefined}
           title={note || t('pix.receipt.addNote')}
           leading={<IconTile icon="create-outline" />}
           disabled={isLocked}

@@ -1,8 +1,8 @@
 import { StyleSheet, View } from 'react-native';
 
-import { getErrorMessage } from '@/api';
+import { ErrorBanner } from '@/api';
 import { useTranslation } from '@/i18n';
-import { Banner, Button, IconTile, Sheet, spacing, Text, type SheetProps } from '@/ui';
+import { Button, IconTile, Sheet, spacing, Text, type SheetProps } from '@/ui';
 
 import { useCompleteSetup } from './queries';
 
@@ -26,7 +26,7 @@ export function TermsSheet({ visible, onClose }: Pick<SheetProps, 'visible' | 'o
       dismissible={!isPending}
       footer={
         <>
-          {!!error && <Banner tone="negative" message={getErrorMessage(error)} />}
+          <ErrorBanner error={error} />
           <Button
             label={t('pix.terms.accept')}
             loading={isPending}

@@ -1,5 +1,5 @@
 import { createPixPayment, getPixParse, previewPixPayment } from '@/api';
-import { buildNoteRows } from '@/features/send';
+import { buildNoteRows } from '@/features/notes';
 import { useTranslation } from '@/i18n';
 import { useReview } from '@/review';
 

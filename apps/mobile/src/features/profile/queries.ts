@@ -1,14 +1,15 @@
 import { useInfiniteQuery, useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 
 import {
+  flattenPages,
   getLimitsOptions,
   getMeQueryKey,
   getNotificationSettingsOptions,
   getNotificationSettingsQueryKey,
   listNotificationsInfiniteOptions,
   listSessionsOptions,
-  revokeSession,
   PAGINATION,
+  revokeSession,
   updateMe,
   updateNotificationSettings,
   type PatchedNotificationSettingsRequest,
@@ -27,7 +28,7 @@ export function useNotifications() {
   return useInfiniteQuery({
     ...listNotificationsInfiniteOptions(),
     ...PAGINATION,
-    select: (data) => data.pages.flatMap((page) => page.results),
+    select: flattenPages,
   });
 }
 

@@ -1,7 +1,7 @@
-import { getErrorMessage, type Schedule } from '@/api';
+import { ErrorBanner, type Schedule } from '@/api';
 import { formatRelativeDay, i18n, useTranslation } from '@/i18n';
 import { useMoneyLock } from '@/session';
-import { Banner, Button, ButtonRow, useToast } from '@/ui';
+import { Button, ButtonRow, useToast } from '@/ui';
 
 import { useScheduleAction } from './queries';
 
@@ -49,7 +49,7 @@ export function ScheduleActions({ schedule, onDelete }: ScheduleActionsProps) {
           onPress={onDelete}
         />
       </ButtonRow>
-      {mutation.isError && <Banner tone="negative" message={getErrorMessage(mutation.error)} />}
+      <ErrorBanner error={mutation.error} />
     </>
   );
 }

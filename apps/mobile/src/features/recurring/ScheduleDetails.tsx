@@ -1,9 +1,7 @@
-import { StyleSheet, View } from 'react-native';
-
 import type { Schedule } from '@/api';
-import { buildNoteRows } from '@/features/send';
+import { buildNoteRows } from '@/features/notes';
 import { formatRelativeDay, useTranslation } from '@/i18n';
-import { Amount, Avatar, Badge, DetailRow, Group, spacing, Text } from '@/ui';
+import { Avatar, Badge, DetailRow, DetailSummary, Group } from '@/ui';
 
 import { buildRecurrenceRows, formatRunTime } from './describeSchedule';
 
@@ -18,14 +16,12 @@ export function ScheduleSummary({ schedule }: { schedule: Schedule }) {
   const { recipientName, amountMinor, currency, status } = schedule;
 
   return (
-    <View style={styles.summary}>
-      <Avatar name={recipientName} size={64} />
-      <Amount variant="display" align="center" amountMinor={amountMinor} currency={currency} />
-      <Text variant="headline" align="center">
-        {t('recurring.detail.recipient', { name: recipientName })}
-      </Text>
-      <Badge label={t(`recurring.statuses.${status}`)} {...STATUS_BADGES[status]} />
-    </View>
+    <DetailSummary
+      icon={<Avatar name={recipientName} size={64} />}
+      amount={{ amountMinor, currency }}
+      title={t('recurring.detail.recipient', { name: recipientName })}
+      badge={<Badge label={t(`recurring.statuses.${status}`)} {...STATUS_BADGES[status]} />}
+    />
   );
 }
 
@@ -54,7 +50,3 @@ export function ScheduleFacts({ schedule }: { schedule: Schedule }) {
     </Group>
   );
 }
-
-const styles = StyleSheet.create({
-  summary: { alignItems: 'center', gap: spacing.sm },
-});

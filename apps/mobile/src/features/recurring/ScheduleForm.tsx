@@ -3,7 +3,7 @@ import { useState } from 'react';
 import type { Contact, Money, Schedule } from '@/api';
 import { chooseCurrency, getBalanceMinor } from '@/features/balances';
 import { ContactIdentityRow } from '@/features/contacts';
-import { NoteField } from '@/features/send';
+import { NoteField } from '@/features/notes';
 import { formatIsoDate, formatMoney, parseAmount, useTranslation } from '@/i18n';
 import { ReviewButton } from '@/review';
 import {

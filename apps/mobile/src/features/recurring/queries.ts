@@ -3,6 +3,7 @@ import { useInfiniteQuery, useMutation, useQuery } from '@tanstack/react-query';
 import {
   deleteSchedule,
   dismissScheduleFailure,
+  flattenPages,
   getScheduleOptions,
   listScheduleRunsInfiniteOptions,
   listSchedulesOptions,
@@ -29,7 +30,7 @@ export function useScheduleRuns(id: string, { enabled }: { enabled: boolean }) {
     ...listScheduleRunsInfiniteOptions({ path: { id } }),
     ...PAGINATION,
     initialPageParam: { path: { id } },
-    select: ({ pages }) => pages.flatMap((page) => page.results),
+    select: flattenPages,
     enabled,
   });
 }

@@ -1,7 +1,7 @@
 import type { Href } from 'expo-router';
 
 import { createSchedule, previewSchedule, type Schedule } from '@/api';
-import { buildNoteRows } from '@/features/send';
+import { buildNoteRows } from '@/features/notes';
 import { useTranslation } from '@/i18n';
 import { useReview } from '@/review';
 

@@ -15,7 +15,7 @@ interface CloseRequestButtonProps {
 export function CloseRequestButton({ request, action }: CloseRequestButtonProps) {
   const { t } = useTranslation();
   const isLocked = useMoneyLock() !== null;
-  const [isAsking, setIsAsking] = useState(false);
+  const [isConfirming, setIsConfirming] = useState(false);
   const closing = useRequestAction(request.id, action);
 
   return (
@@ -25,7 +25,7 @@ export function CloseRequestButton({ request, action }: CloseRequestButtonProps)
         size="compact"
         label={t(`requests.${action}.action`)}
         disabled={isLocked}
-        onPress={() => setIsAsking(true)}
+        onPress={() => setIsConfirming(true)}
       />
       <ConfirmSheet
         destructive
@@ -33,11 +33,11 @@ export function CloseRequestButton({ request, action }: CloseRequestButtonProps)
         message={t(`requests.${action}.message`, { name: request.counterparty.name })}
         confirmLabel={t(`requests.${action}.confirm`)}
         cancelLabel={t('requests.keep')}
-        visible={isAsking}
+        visible={isConfirming}
         loading={closing.isPending}
         error={closing.isError ? getErrorMessage(closing.error) : undefined}
-        onConfirm={() => closing.mutate(undefined, { onSuccess: () => setIsAsking(false) })}
-        onClose={() => setIsAsking(false)}
+        onConfirm={() => closing.mutate(undefined, { onSuccess: () => setIsConfirming(false) })}
+        onClose={() => setIsConfirming(false)}
       />
     </>
   );

@@ -1,8 +1,8 @@
-import { useState, type PropsWithChildren } from 'react';
+import type { PropsWithChildren } from 'react';
 
 import type { MoneyRequest } from '@/api';
-import { chooseSourceCurrency, SourceCurrencyRow, useBalances } from '@/features/balances';
-import { formatMoney, useTranslation, type CurrencyCode } from '@/i18n';
+import { SourceCurrencyRow, useBalances, useSourceCurrency } from '@/features/balances';
+import { formatMoney, useTranslation } from '@/i18n';
 import { ReviewButton } from '@/review';
 import { Screen } from '@/ui';
 
@@ -16,8 +16,7 @@ export function IncomingRequestScreen({
   const { t } = useTranslation();
   const reviewPayment = useRequestPaymentReview(request);
   const { data: balances } = useBalances();
-  const [chosenSource, setChosenSource] = useState<CurrencyCode | null>(null);
-  const sourceCurrency = chosenSource ?? chooseSourceCurrency(balances ?? [], request.currency);
+  const [sourceCurrency, setSourceCurrency] = useSourceCurrency(balances ?? [], request.currency);
   const amount = formatMoney(request.amountMinor, request.currency);
 
   return (
@@ -36,7 +35,11 @@ export function IncomingRequestScreen({
     >
       {children}
       {balances && (
-        <SourceCurrencyRow balances={balances} value={sourceCurrency} onChange={setChosenSource} />
+        <SourceCurrencyRow
+          balances={balances}
+          value={sourceCurrency}
+          onChange={setSourceCurrency}
+        />
       )}
     </Screen>
   );

@@ -3,7 +3,7 @@ import { useState } from 'react';
 
 import type { Contact } from '@/api';
 import { ContactIdentityRow, ContactStep } from '@/features/contacts';
-import { NoteField } from '@/features/send';
+import { NoteField } from '@/features/notes';
 import { isCurrencyCode, parseAmount, useTranslation } from '@/i18n';
 import { ReviewButton } from '@/review';
 import { MoneyGate, useCurrentUser } from '@/session';

@@ -1,9 +1,9 @@
 import type { PropsWithChildren } from 'react';
 
-import { getErrorMessage, type MoneyRequest } from '@/api';
+import { ErrorBanner, type MoneyRequest } from '@/api';
 import { useTranslation } from '@/i18n';
 import { useMoneyLock } from '@/session';
-import { Banner, Button, Screen, Text, useToast } from '@/ui';
+import { Button, Screen, Text, useToast } from '@/ui';
 
 import { CloseRequestButton } from './CloseRequestButton';
 import { useRequestAction } from './queries';
@@ -26,7 +26,7 @@ export function OutgoingRequestScreen({
       title={t('requests.title')}
       footer={
         <>
-          {reminder.isError && <Banner tone="negative" message={getErrorMessage(reminder.error)} />}
+          <ErrorBanner error={reminder.error} />
           {!request.canRemind && (
             <Text variant="footnote" color="textSecondary" align="center">
               {t('requests.remindLimit')}

@@ -1,9 +1,8 @@
 import { router } from 'expo-router';
-import { StyleSheet, View } from 'react-native';
 
 import type { MoneyRequest } from '@/api';
 import { formatDateTime, useTranslation } from '@/i18n';
-import { Amount, Avatar, Badge, Button, DetailRow, Group, spacing, Text } from '@/ui';
+import { Avatar, Badge, Button, DetailRow, DetailSummary, Group } from '@/ui';
 
 const STATUS_TONES = {
   open: 'warning',
@@ -18,21 +17,14 @@ export function RequestDetails({ request }: { request: MoneyRequest }) {
 
   return (
     <>
-      <View style={styles.summary}>
-        <Avatar name={counterparty.name} size={64} />
-        <Amount
-          variant="display"
-          align="center"
-          amountMinor={request.amountMinor}
-          currency={request.currency}
-        />
-        <Text variant="headline" align="center">
-          {t(`requests.${direction}`, { name: counterparty.name })}
-        </Text>
-        <Badge label={t(`requests.status.${status}`)} tone={STATUS_TONES[status]} />
-      </View>
+      <DetailSummary
+        icon={<Avatar name={counterparty.name} size={64} />}
+        amount={{ amountMinor: request.amountMinor, currency: request.currency }}
+        title={t(`requests.${direction}`, { name: counterparty.name })}
+        badge={<Badge label={t(`requests.status.${status}`)} tone={STATUS_TONES[status]} />}
+      />
       <Group>
-        {note !== '' && <DetailRow label={t('send.note')} value={note} />}
+        {note !== '' && <DetailRow label={t('notes.label')} value={note} />}
         <DetailRow label={t('contacts.detail.verifiedName')} value={counterparty.verifiedName} />
         <DetailRow label={t('contacts.detail.handle')} value={`@${counterparty.handle}`} />
         <DetailRow label={t('requests.date')} value={formatDateTime(request.createdAt)} />
@@ -48,7 +40,3 @@ export function RequestDetails({ request }: { request: MoneyRequest }) {
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  summary: { alignItems: 'center', gap: spacing.sm },
-});

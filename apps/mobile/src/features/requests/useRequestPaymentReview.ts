@@ -1,5 +1,5 @@
 import { payRequest, previewRequestPayment, type MoneyRequest } from '@/api';
-import { buildNoteRows } from '@/features/send';
+import { buildNoteRows } from '@/features/notes';
 import { useTranslation, type CurrencyCode } from '@/i18n';
 import { useReview } from '@/review';
 

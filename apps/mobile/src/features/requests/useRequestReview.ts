@@ -1,6 +1,6 @@
 import { createRequest, previewRequest } from '@/api';
 import { describeIdentity } from '@/features/contacts';
-import { buildNoteRows } from '@/features/send';
+import { buildNoteRows } from '@/features/notes';
 import { useTranslation, type CurrencyCode } from '@/i18n';
 import { useReview } from '@/review';
 

@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 
 import type { Transaction } from '@/api';
-import { TransactionRow } from '@/features/activity/TransactionRow';
+import { TransactionRow } from '@/features/activity';
 import { useTranslation } from '@/i18n';
 import { Group, Section } from '@/ui';
 

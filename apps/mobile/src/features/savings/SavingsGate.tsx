@@ -1,8 +1,7 @@
 import type { ReactNode } from 'react';
 
-import { QueryState, type Savings } from '@/api';
+import { QueryGate, type Savings } from '@/api';
 import { MoneyGate } from '@/session';
-import { Screen } from '@/ui';
 
 import { useSavings } from './queries';
 
@@ -14,13 +13,9 @@ export function SavingsGate({ title, children }: SavingsGateProps) {
 
   return (
     <MoneyGate title={title}>
-      {query.data ? (
-        children(query.data)
-      ) : (
-        <Screen title={title}>
-          <QueryState query={query} />
-        </Screen>
-      )}
+      <QueryGate title={title} query={query}>
+        {children}
+      </QueryGate>
     </MoneyGate>
   );
 }

@@ -1,9 +1,9 @@
 import { StyleSheet, View } from 'react-native';
 
-import { getErrorMessage, type Savings } from '@/api';
+import { ErrorBanner, type Savings } from '@/api';
 import { formatPercent, useTranslation } from '@/i18n';
 import { useMoneyLock } from '@/session';
-import { Banner, Button, IconTile, Screen, spacing, Text } from '@/ui';
+import { Button, IconTile, Screen, spacing, Text } from '@/ui';
 
 import { Benefits } from './Benefits';
 import { useAcceptTerms } from './queries';
@@ -20,9 +20,7 @@ export function TermsForm({ savings, onAccepted }: { savings: Savings; onAccepte
       title={t('savings.terms.title')}
       footer={
         <>
-          {acceptance.isError && (
-            <Banner tone="negative" message={getErrorMessage(acceptance.error)} />
-          )}
+          <ErrorBanner error={acceptance.error} />
           <Text variant="footnote" color="textSecondary" align="center">
             {lock?.title ?? t('savings.terms.consent')}
           </Text>

@@ -1,10 +1,9 @@
 import { useLocalSearchParams } from 'expo-router';
 
-import { getErrorMessage, QueryState, type Money } from '@/api';
+import { getErrorMessage, QueryGate, type Money } from '@/api';
 import { BalancesGate } from '@/features/balances';
 import { useCreateContact, useHandleOwner } from '@/features/contacts';
 import { useTranslation } from '@/i18n';
-import { Screen } from '@/ui';
 
 import { SendForm } from './SendForm';
 import { useSendReview, type Send } from './useSendReview';
@@ -26,10 +25,9 @@ function HandleSendForm({ handle, balances }: { handle: string; balances: Money[
   const reviewSend = useSendReview();
   const query = useHandleOwner(handle);
   const creation = useCreateContact();
-  const owner = query.data;
 
   function submit(send: Omit<Send, 'contactId'>) {
-    const contactId = owner?.contactId ?? creation.data?.id;
+    const contactId = query.data?.contactId ?? creation.data?.id;
     if (contactId) return reviewSend({ ...send, contactId });
     creation.mutate(
       { identifier: handle, name: '' },
@@ -37,20 +35,17 @@ function HandleSendForm({ handle, balances }: { handle: string; balances: Money[
     );
   }
 
-  if (!owner) {
-    return (
-      <Screen title={t('send.title')}>
-        <QueryState query={query} />
-      </Screen>
-    );
-  }
   return (
-    <SendForm
-      recipient={{ name: owner.verifiedName, verifiedName: null, handle: owner.handle }}
-      balances={balances}
-      onSubmit={submit}
-      isSubmitting={creation.isPending}
-      error={creation.error ? getErrorMessage(creation.error) : undefined}
-    />
+    <QueryGate title={t('send.title')} query={query}>
+      {(owner) => (
+        <SendForm
+          recipient={{ name: owner.verifiedName, verifiedName: null, handle: owner.handle }}
+          balances={balances}
+          onSubmit={submit}
+          isSubmitting={creation.isPending}
+          error={creation.error ? getErrorMessage(creation.error) : undefined}
+        />
+      )}
+    </QueryGate>
   );
 }

@@ -4,17 +4,17 @@ import { useState } from 'react';
 import type { Money } from '@/api';
 import {
   chooseCurrency,
-  chooseSourceCurrency,
   getBalanceMinor,
   SourceCurrencyRow,
+  useSourceCurrency,
 } from '@/features/balances';
 import { ContactIdentityRow, type Identity } from '@/features/contacts';
 import { QuoteSummary, useLiveQuote } from '@/features/exchange';
-import { formatAmountParameter, parseAmount, useTranslation, type CurrencyCode } from '@/i18n';
+import { NoteField } from '@/features/notes';
+import { formatAmountParameter, parseAmount, useTranslation } from '@/i18n';
 import { ReviewButton } from '@/review';
 import { Banner, CurrencyAmountInput, DiscardGuard, Screen } from '@/ui';
 
-import { NoteField } from './note';
 import type { Send } from './useSendReview';
 
 interface SendFormProps {
@@ -34,10 +34,9 @@ export function SendForm({ recipient, balances, onSubmit, isSubmitting, error }:
   const [amountText, setAmountText] = useState(() =>
     formatAmountParameter(params.amountMinor, currency),
   );
-  const [chosenSource, setChosenSource] = useState<CurrencyCode | null>(null);
+  const [sourceCurrency, setSourceCurrency] = useSourceCurrency(balances, currency);
   const [note, setNote] = useState('');
 
-  const sourceCurrency = chosenSource ?? chooseSourceCurrency(balances, currency);
   const isConversion = sourceCurrency !== currency;
   const { amountMinor } = parseAmount(amountText, currency);
   const quoteTerms =
@@ -76,7 +75,7 @@ export function SendForm({ recipient, balances, onSubmit, isSubmitting, error }:
         balances={balances}
         availableMinor={isConversion ? undefined : getBalanceMinor(balances, currency)}
       />
-      <SourceCurrencyRow balances={balances} value={sourceCurrency} onChange={setChosenSource} />
+      <SourceCurrencyRow balances={balances} value={sourceCurrency} onChange={setSourceCurrency} />
       {quoteTerms && <QuoteSummary {...liveQuote} />}
       <NoteField value={note} onChangeText={setNote} />
       <DiscardGuard hasChanges={note.trim() !== ''} />

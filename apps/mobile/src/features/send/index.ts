@@ -1,2 +1,1 @@
-export { buildNoteRows, NoteField } from './note';
 export { useSendReview } from './useSendReview';

@@ -1,8 +1,7 @@
 import { createTransaction, previewTransaction } from '@/api';
+import { buildNoteRows } from '@/features/notes';
 import { useTranslation, type CurrencyCode } from '@/i18n';
 import { useReview } from '@/review';
-
-import { buildNoteRows } from './note';
 
 /** `amountMinor` and `currency` are what the recipient gets. */
 export interface Send {

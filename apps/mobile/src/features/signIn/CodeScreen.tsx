@@ -1,9 +1,9 @@
 import { Redirect, useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 
-import { toApiError } from '@/api';
+import { ErrorBanner, toApiError } from '@/api';
 import { useTranslation } from '@/i18n';
-import { Banner, Button, Introduction, Screen, useRemainingSeconds, useToast } from '@/ui';
+import { Button, Introduction, Screen, useRemainingSeconds, useToast } from '@/ui';
 
 import { CODE_LENGTH, CodeInput } from './CodeInput';
 import { useSendCode, useVerifyCode } from './queries';
@@ -64,7 +64,7 @@ function CodeForm({ email }: { email: string }) {
     >
       <Introduction title={t('signIn.code.title')} message={t('signIn.code.message', { email })} />
       <CodeInput value={code} onChange={changeCode} isInvalid={isCodeRefused} />
-      {failure && <Banner tone="negative" message={toApiError(failure).message} />}
+      <ErrorBanner error={failure} />
       <Button
         label={
           secondsUntilResend > 0

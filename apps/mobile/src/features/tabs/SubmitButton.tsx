@@ -1,6 +1,6 @@
-import { getErrorMessage } from '@/api';
+import { ErrorBanner } from '@/api';
 import { useMoneyLock } from '@/session';
-import { Banner, Button, type ButtonProps } from '@/ui';
+import { Button, type ButtonProps } from '@/ui';
 
 /** A button that changes a tab, below the error of its last attempt. Offline, it is disabled. */
 export function SubmitButton({ error, disabled, ...props }: ButtonProps & { error?: unknown }) {
@@ -8,7 +8,7 @@ export function SubmitButton({ error, disabled, ...props }: ButtonProps & { erro
 
   return (
     <>
-      {Boolean(error) && <Banner tone="negative" message={getErrorMessage(error)} />}
+      <ErrorBanner error={error} />
       <Button {...props} disabled={disabled || isLocked} />
     </>
   );

@@ -22,7 +22,7 @@ export function TabNameField(props: TabNameFieldProps) {
       label={t('tabs.create.name')}
       placeholder={t('tabs.create.namePlaceholder')}
       maxLength={MAX_NAME_LENGTH}
-      returnKeyType="done"
+      enterKeyHint="done"
     />
   );
 }

@@ -7,6 +7,7 @@ import {
   createTab,
   deleteTabEntry,
   disputeShare,
+  flattenPages,
   getSettlementPlanOptions,
   getTabEntryOptions,
   getTabOptions,
@@ -35,7 +36,7 @@ export function useTabs() {
   return useInfiniteQuery({
     ...listTabsInfiniteOptions(),
     ...PAGINATION,
-    select: ({ pages }) => pages.flatMap((page) => page.results),
+    select: flattenPages,
   });
 }
 
@@ -56,7 +57,7 @@ export function useEntries(id: string) {
     ...listTabEntriesInfiniteOptions({ path: { id } }),
     ...PAGINATION,
     initialPageParam: { path: { id } },
-    select: ({ pages }) => pages.flatMap((page) => page.results),
+    select: flattenPages,
   });
 }
 
@@ -72,7 +73,7 @@ export function useEvents(
     ...listTabEventsInfiniteOptions({ path: { id }, query: { entryId } }),
     ...PAGINATION,
     initialPageParam: { path: { id } },
-    select: ({ pages }) => pages.flatMap((page) => page.results),
+    select: flattenPages,
     enabled,
   });
 }

@@ -90,7 +90,6 @@ export const activity = {
     rate: 'Rate',
     theyGet: 'They get',
     youGet: 'You get',
-    note: 'Note',
     date: 'Date',
     status: 'Status',
     reference: 'Reference',

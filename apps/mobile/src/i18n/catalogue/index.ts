@@ -10,6 +10,7 @@ export { exchange } from './exchange';
 export { funding } from './funding';
 export { home } from './home';
 export { navigation } from './navigation';
+export { notes } from './notes';
 export { onboarding } from './onboarding';
 export { pix } from './pix';
 export { profile } from './profile';

@@ -1,6 +1,6 @@
 import { Keyboard, StyleSheet, View } from 'react-native';
 
-import { getErrorMessage } from '@/api';
+import { ErrorBanner } from '@/api';
 import { useTranslation } from '@/i18n';
 import { useMoneyLock } from '@/session';
 import { Banner, Button, ButtonRow, spacing } from '@/ui';
@@ -23,9 +23,7 @@ export function ProposalActions({ proposalId, disabled, onConfirm }: ProposalAct
       {lock?.reason === 'unverified' && (
         <Banner icon="lock-closed" title={lock.title} action={lock.action} />
       )}
-      {cancellation.error && (
-        <Banner tone="negative" message={getErrorMessage(cancellation.error)} />
-      )}
+      <ErrorBanner error={cancellation.error} />
       <ButtonRow>
         <Button
           label={t('common.cancel')}

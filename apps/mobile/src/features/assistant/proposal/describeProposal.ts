@@ -1,5 +1,5 @@
 import type { Proposal } from '@/api';
-import { buildNoteRows } from '@/features/send';
+import { buildNoteRows } from '@/features/notes';
 import { formatDate, formatMoney, formatRate, i18n } from '@/i18n';
 import type { ReviewRow } from '@/review';
 

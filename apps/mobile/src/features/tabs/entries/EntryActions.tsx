@@ -59,7 +59,7 @@ function DisputeButton({ tab, entry, share }: EntryProps & { share: Share }) {
         value={reason}
         onChangeText={setReason}
         maxLength={MAX_DESCRIPTION_LENGTH}
-        returnKeyType="done"
+        enterKeyHint="done"
       />
     </ConfirmedAction>
   );

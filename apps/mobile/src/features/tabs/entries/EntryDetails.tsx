@@ -1,9 +1,8 @@
 import { router } from 'expo-router';
-import { StyleSheet, View } from 'react-native';
 
 import type { Share, Tab, TabEntry } from '@/api';
 import { formatDateTime, formatMoney, formatRate, i18n, useTranslation } from '@/i18n';
-import { Amount, Avatar, Badge, DetailRow, Group, ListRow, Section, spacing, Text } from '@/ui';
+import { Amount, Avatar, Badge, DetailRow, DetailSummary, Group, ListRow, Section } from '@/ui';
 
 import { getMemberLabel, getMemberName } from '../memberNames';
 import { getEntryTitle } from './describeEntry';
@@ -21,20 +20,12 @@ export function EntryDetails({ tab, entry }: { tab: Tab; entry: TabEntry }) {
 
   return (
     <>
-      <View style={styles.summary}>
-        <EntryTile entry={entry} size={56} />
-        <Amount
-          variant="display"
-          align="center"
-          amountMinor={amountMinor}
-          currency={currency}
-          struck={isDeleted}
-        />
-        <Text variant="headline" align="center">
-          {getEntryTitle(tab, entry)}
-        </Text>
-        {isDeleted && <Badge label={t('tabs.entry.deleted')} tone="negative" />}
-      </View>
+      <DetailSummary
+        icon={<EntryTile entry={entry} size={56} />}
+        amount={{ amountMinor, currency, struck: isDeleted }}
+        title={getEntryTitle(tab, entry)}
+        badge={isDeleted && <Badge label={t('tabs.entry.deleted')} tone="negative" />}
+      />
       <Group>
         <DetailRow
           label={t('tabs.tab')}
@@ -85,7 +76,3 @@ export function EntryDetails({ tab, entry }: { tab: Tab; entry: TabEntry }) {
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  summary: { alignItems: 'center', gap: spacing.sm },
-});

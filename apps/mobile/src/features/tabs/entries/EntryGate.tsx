@@ -1,8 +1,7 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 
-import { QueryState, type Tab, type TabEntry } from '@/api';
-import { Screen } from '@/ui';
+import { QueryGate, type Tab, type TabEntry } from '@/api';
 
 import { useEntry } from '../queries';
 import { TabGate } from '../TabGate';
@@ -19,15 +18,11 @@ export function EntryGate({ title, children }: EntryGateProps) {
 
   return (
     <TabGate tabId={id} title={title}>
-      {(tab) =>
-        query.data ? (
-          children(tab, query.data, query.refetch)
-        ) : (
-          <Screen title={title}>
-            <QueryState query={query} />
-          </Screen>
-        )
-      }
+      {(tab) => (
+        <QueryGate title={title} query={query}>
+          {(entry) => children(tab, entry, query.refetch)}
+        </QueryGate>
+      )}
     </TabGate>
   );
 }

@@ -1,10 +1,10 @@
 import { router, useLocalSearchParams } from 'expo-router';
 
-import { QueryState, type Tab, type Transaction } from '@/api';
-import { useTransaction } from '@/features/activity/queries';
+import { QueryGate, type Tab, type Transaction } from '@/api';
+import { useTransaction } from '@/features/activity';
 import { useTranslation } from '@/i18n';
 import { MoneyGate } from '@/session';
-import { Screen, useToast } from '@/ui';
+import { useToast } from '@/ui';
 
 import { TabGate } from '../TabGate';
 import { ExpenseForm } from './ExpenseForm';
@@ -42,11 +42,10 @@ function PaymentExpenseForm({ tab, transactionId }: { tab: Tab; transactionId: s
   const { t } = useTranslation();
   const query = useTransaction(transactionId);
 
-  if (query.data) return <NewExpenseForm tab={tab} payment={query.data} />;
   return (
-    <Screen title={t('tabs.addExpense')}>
-      <QueryState query={query} />
-    </Screen>
+    <QueryGate title={t('tabs.addExpense')} query={query}>
+      {(payment) => <NewExpenseForm tab={tab} payment={payment} />}
+    </QueryGate>
   );
 }
 

@@ -104,7 +104,7 @@ export function ExpenseForm({ tab, title, defaultValues, expense, onSaved }: Exp
         label={t('tabs.form.description')}
         placeholder={t('tabs.form.descriptionPlaceholder')}
         maxLength={MAX_DESCRIPTION_LENGTH}
-        returnKeyType="done"
+        enterKeyHint="done"
       />
       <PayerField tab={tab} control={form.control} />
       <SplitEditor

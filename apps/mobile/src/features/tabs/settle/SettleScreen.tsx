@@ -1,5 +1,4 @@
 import { useLocalSearchParams } from 'expo-router';
-import { useState } from 'react';
 
 import {
   QueryState,
@@ -8,8 +7,8 @@ import {
   type SettlementPlan,
   type Tab,
 } from '@/api';
-import { BalancesGate, chooseSourceCurrency, SourceCurrencyRow } from '@/features/balances';
-import { formatMoney, useTranslation, type CurrencyCode } from '@/i18n';
+import { BalancesGate, SourceCurrencyRow, useSourceCurrency } from '@/features/balances';
+import { formatMoney, useTranslation } from '@/i18n';
 import { ReviewButton } from '@/review';
 import { EmptyView, goBack, Screen, useToast } from '@/ui';
 
@@ -40,8 +39,7 @@ function Settlement({ tab, balances }: { tab: Tab; balances: Money[] }) {
   const { t } = useTranslation();
   const query = useSettlementPlan(tab.id);
   const reviewSettlement = useSettlementReview();
-  const [chosenSource, setChosenSource] = useState<CurrencyCode | null>(null);
-  const sourceCurrency = chosenSource ?? chooseSourceCurrency(balances, tab.currency);
+  const [sourceCurrency, setSourceCurrency] = useSourceCurrency(balances, tab.currency);
 
   function reviewPayments(payments?: SettlementPaymentRequest[]) {
     const doneHref = `/tabs/${tab.id}`;
@@ -82,7 +80,7 @@ function Settlement({ tab, balances }: { tab: Tab; balances: Money[] }) {
                 <SourceCurrencyRow
                   balances={balances}
                   value={sourceCurrency}
-                  onChange={setChosenSource}
+                  onChange={setSourceCurrency}
                 />
               )}
             </PlanSections>

@@ -1,7 +1,9 @@
 import { router } from 'expo-router';
 
 import { useTranslation } from '@/i18n';
-import { EmptyView, Screen } from '@/ui';
+
+import { EmptyView } from './EmptyView';
+import { Screen } from './Screen';
 
 export function NotFoundScreen() {
   const { t } = useTranslation();

@@ -1,0 +1,2 @@
+export { buildNoteRows } from './buildNoteRows';
+export { NoteField } from './NoteField';

@@ -1,0 +1,5 @@
+export const notes = {
+  label: 'Note',
+  optionalLabel: 'Note (optional)',
+  placeholder: 'What’s it for?',
+} as const;
