@@ -13,8 +13,8 @@ BEAT_SCHEDULE: dict[str, dict[str, Any]] = {
         "task": "dito.kyc.tasks.requeue_automated_checks",
         "schedule": 60,
     },
-    "queue-pix-refund-polls": {
-        "task": "dito.pix.tasks.queue_refund_polls",
+    "enqueue-pix-refund-polls": {
+        "task": "dito.pix.tasks.enqueue_refund_polls",
         "schedule": 30,
     },
     "purge-unpaid-pix-parses": {

@@ -166,9 +166,8 @@ def _create_tab(
     user: User, api: APIClient, contacts: list[Contact], size: AccountSize
 ) -> tuple[str, str]:
     contact_ids = [contact.id for contact in contacts[: size.member_count - 1]]
-    tab_id = post_action(api, "/tabs", name="Rio", currency="USD", contactIds=contact_ids).json()[
-        "id"
-    ]
+    response = post_action(api, "/tabs", name="Rio", currency="USD", contactIds=contact_ids)
+    tab_id = response.json()["id"]
     tab = TabClient(user, api, tab_id)
     for index, member in enumerate(tab.get()["members"]):
         entry_id = tab.add_expense(40_00 + 7_31 * index, payerId=member["id"]).json()["id"]

@@ -32,15 +32,17 @@ def seed_pix_history(people: People) -> None:
         register_payer(user=user)
     for days_ago, payload, note in SCANNED_CODES:
         with set_clock_back(days=days_ago, hours=2):
-            _pay(user, look_up_code(user=user, qr_payload=payload), note=note)
+            _pay_parse(user, look_up_code(user=user, qr_payload=payload), note=note)
     with set_clock_back(days=14, hours=6):
         parse = look_up_key(user=user, pix_key=GUEST_HOUSE_CNPJ)
-        booking = _pay(user, parse, brl_minor=540_00, note="Three nights")
+        booking = _pay_parse(user, parse, brl_minor=540_00, note="Three nights")
     with set_clock_back(days=11, hours=4):
         credit_refund(transaction_id=booking.id, refund=SettledRefund("early-checkout", 180_00))
 
 
-def _pay(user: User, parse: PixParse, *, note: str, brl_minor: int | None = None) -> Transaction:
+def _pay_parse(
+    user: User, parse: PixParse, *, note: str, brl_minor: int | None = None
+) -> Transaction:
     quote = create_quote(
         user=user,
         from_currency=Currency.USD,

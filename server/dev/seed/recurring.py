@@ -24,15 +24,19 @@ ACTIVE_SCHEDULES = [
 def seed_schedules(people: People) -> None:
     for handle, amount_minor, currency, frequency, days_ago, note in ACTIVE_SCHEDULES:
         with set_clock_back(days=days_ago):
-            schedule = _create(people.contacts[handle], amount_minor, currency, frequency, note)
+            schedule = _create_sample_schedule(
+                people.contacts[handle], amount_minor, currency, frequency, note
+            )
         _run_until(schedule, timezone.now())
     with set_clock_back(days=75):
-        schedule = _create(people.contacts["alex"], 15_00, "USD", Frequency.WEEKLY, "Five-a-side")
+        schedule = _create_sample_schedule(
+            people.contacts["alex"], 15_00, "USD", Frequency.WEEKLY, "Five-a-side"
+        )
     _run_until(schedule, timezone.now() - timedelta(days=50))
     pause_schedule(user=people.user, idempotency_key=uuid4(), schedule_id=schedule.id)
 
 
-def _create(
+def _create_sample_schedule(
     contact: Contact, amount_minor: int, currency: str, frequency: str, note: str
 ) -> Schedule:
     return create_schedule(

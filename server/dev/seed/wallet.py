@@ -46,7 +46,7 @@ def seed_wallet_history(people: People) -> None:
     for days_ago, handle, amount_minor, currency, note in TRANSFERS:
         contacts = people.contacts if amount_minor < 0 else people.reverse_contacts
         with set_clock_back(days=days_ago, hours=1 + days_ago % 9):
-            _send(contacts[handle], abs(amount_minor), currency, note)
+            _send_to_contact(contacts[handle], abs(amount_minor), currency, note)
     create_money_request(
         user=people.friends["maria"],
         idempotency_key=uuid4(),
@@ -68,7 +68,7 @@ def _exchange_usd(user: User, currency: str, usd_minor: int) -> None:
     exchange_money(user=user, idempotency_key=uuid4(), quote_id=quote.id)
 
 
-def _send(contact: Contact, amount_minor: int, currency: str, note: str) -> None:
+def _send_to_contact(contact: Contact, amount_minor: int, currency: str, note: str) -> None:
     send_money(
         user=contact.owner,
         idempotency_key=uuid4(),

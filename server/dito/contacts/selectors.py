@@ -1,4 +1,4 @@
-from typing import NamedTuple
+from typing import NamedTuple, cast
 from uuid import UUID
 
 from django.db.models import Q, QuerySet
@@ -16,6 +16,12 @@ class Person(NamedTuple):
 
     name: str
     user: User
+
+
+class HandleOwner(NamedTuple):
+    handle: str
+    verified_name: str
+    contact_id: UUID | None
 
 
 def list_contacts(*, user: User, search: str = "") -> QuerySet[Contact]:
@@ -60,3 +66,9 @@ def find_counterparty(*, user: User, handle: str = "", email: str = "") -> User 
             "handle_not_found", f"Nobody on Dito has the handle @{handle}.", field="identifier"
         )
     return counterparty
+
+
+def get_handle_owner(*, user: User, handle: str) -> HandleOwner:
+    owner = cast(User, find_counterparty(user=user, handle=handle))
+    contact = list_contacts(user=user).filter(counterparty=owner).first()
+    return HandleOwner(owner.handle, owner.verified_name, contact.id if contact else None)

@@ -1,5 +1,4 @@
 from http import HTTPStatus
-from typing import cast
 from uuid import UUID
 
 from drf_spectacular.utils import extend_schema
@@ -7,9 +6,8 @@ from rest_framework.response import Response
 from rest_framework.views import APIView
 
 from dito.accounts.authentication import UserRequest
-from dito.accounts.models import User
 from dito.accounts.permissions import IsVerifiedOrReadOnly
-from dito.contacts.selectors import find_counterparty, get_contact, list_contacts
+from dito.contacts.selectors import get_contact, get_handle_owner, list_contacts
 from dito.contacts.serializers import (
     ContactPageSerializer,
     ContactQuerySerializer,
@@ -74,12 +72,5 @@ class HandleOwnerView(APIView):
         operation_id="lookUpHandle", request=HandleQuerySerializer, responses=HandleOwnerSerializer
     )
     def post(self, request: UserRequest) -> Response:
-        query = parse_body(request, HandleQuerySerializer)
-        owner = cast(User, find_counterparty(user=request.user, **query))
-        contact = list_contacts(user=request.user).filter(counterparty=owner).first()
-        result = {
-            "handle": owner.handle,
-            "verified_name": owner.verified_name,
-            "contact_id": contact.id if contact else None,
-        }
-        return Response(HandleOwnerSerializer(result).data)
+        owner = get_handle_owner(user=request.user, **parse_body(request, HandleQuerySerializer))
+        return Response(HandleOwnerSerializer(owner).data)

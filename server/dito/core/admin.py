@@ -12,6 +12,14 @@ class AppendOnlyAdmin(admin.ModelAdmin):
         return False
 
 
+class AuthoredAdmin(AppendOnlyAdmin):
+    """Records the staff member who adds a row in its `created_by`."""
+
+    def save_model(self, request: HttpRequest, obj: Any, form: Any, change: bool) -> None:
+        obj.created_by = request.user
+        super().save_model(request, obj, form, change)
+
+
 class ReadOnlyAdmin(AppendOnlyAdmin):
     show_full_result_count = False
 

@@ -17,6 +17,12 @@ def enqueue_after_commit(task: Task, *arguments: Any) -> None:
     transaction.on_commit(enqueue_task, robust=True)
 
 
+def enqueue_each(task: Task, queryset: QuerySet) -> None:
+    """Queue `task(id)` for every primary key of `queryset`."""
+    for row_id in queryset.values_list("pk", flat=True).iterator():
+        task.delay(str(row_id))
+
+
 def enqueue_batches(task: Task, queryset: QuerySet, *arguments: Any) -> None:
     """Queue `task(ids, *arguments)` for every `BATCH_SIZE` primary keys of `queryset`.
 

@@ -1,4 +1,3 @@
-import math
 from decimal import Decimal
 
 from django.core.validators import MaxValueValidator, MinValueValidator
@@ -7,6 +6,7 @@ from django.utils import timezone
 
 from dito.accounts.models import User
 from dito.core.currencies import Currency
+from dito.core.expiry import get_remaining_seconds
 from dito.core.models import BaseModel, build_currency_field
 
 
@@ -77,4 +77,4 @@ class Quote(BaseModel):
 
     @property
     def expires_in_seconds(self) -> int:
-        return max(0, math.ceil((self.expires_at - timezone.now()).total_seconds()))
+        return get_remaining_seconds(self.expires_at)

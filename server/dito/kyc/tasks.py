@@ -3,6 +3,7 @@ from datetime import timedelta
 from celery import shared_task
 from django.utils import timezone
 
+from dito.core.jobs import enqueue_each
 from dito.kyc.checks import check_submission
 from dito.kyc.decisions import apply_automated_verdict
 from dito.kyc.models import Submission, SubmissionState
@@ -25,5 +26,4 @@ def requeue_automated_checks() -> None:
     overdue = Submission.objects.filter(
         state=SubmissionState.CHECKING, created_at__lt=timezone.now() - REQUEUE_DELAY
     )
-    for submission_id in overdue.values_list("id", flat=True).iterator():
-        run_automated_check.delay(str(submission_id))
+    enqueue_each(run_automated_check, overdue)

@@ -4,6 +4,7 @@ from celery import shared_task
 from django.utils import timezone
 
 from dito.accounts.sessions import list_active_sessions
+from dito.core.jobs import enqueue_each
 from dito.notifications.models import Notification, PushToken
 from dito.notifications.push import DeviceToken, PushMessage, get_push_service
 
@@ -35,5 +36,4 @@ def requeue_pending_pushes() -> None:
     pending = Notification.objects.filter(is_push_pending=True)
     pending.filter(created_at__lt=now - MAX_PUSH_AGE).update(is_push_pending=False)
     overdue = pending.filter(created_at__lt=now - REQUEUE_DELAY)
-    for notification_id in overdue.values_list("id", flat=True).iterator():
-        send_push.delay(str(notification_id))
+    enqueue_each(send_push, overdue)

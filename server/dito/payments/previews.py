@@ -13,6 +13,7 @@ from dito.ledger.errors import InsufficientBalanceError
 from dito.ledger.selectors import get_balance_minor
 from dito.payments.limits import check_daily_limit, check_transaction_limit
 from dito.payments.pricing import Price, quote_price
+from dito.payments.request_selectors import check_request_open, get_money_request
 
 
 @dataclass(frozen=True)
@@ -91,6 +92,24 @@ def preview_money_request(
         lambda: check_transaction_limit(amount_minor=amount_minor, currency=currency)
     )
     return Preview(Price(amount_minor, currency), payer, refusal=refusal)
+
+
+def preview_request_payment(
+    *, user: User, request_id: UUID, source_currency: str | None = None
+) -> Preview:
+    money_request = get_money_request(user=user, request_id=request_id, direction="incoming")
+    price = quote_price(
+        user=user,
+        amount_minor=money_request.amount_minor,
+        currency=money_request.currency,
+        source_currency=source_currency,
+    )
+    return preview_debit(
+        user=user,
+        price=price,
+        recipient=Person(money_request.requester_name, money_request.requester),
+        refusal=find_refusal(lambda: check_request_open(money_request)),
+    )
 
 
 def find_recipient(user: User, contact_id: UUID) -> tuple[Person | None, RefusalError | None]:

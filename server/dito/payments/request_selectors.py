@@ -5,11 +5,8 @@ from django.db.models import Q, QuerySet
 from django.shortcuts import get_object_or_404
 
 from dito.accounts.models import User
-from dito.contacts.selectors import Person
 from dito.core.errors import RefusalError
 from dito.payments.models import MoneyRequest, RequestStatus
-from dito.payments.previews import Preview, find_refusal, preview_debit
-from dito.payments.pricing import quote_price
 
 
 def list_money_requests(
@@ -34,21 +31,3 @@ def check_request_open(money_request: MoneyRequest) -> None:
             f"This request was already {money_request.status}.",
             status=HTTPStatus.CONFLICT,
         )
-
-
-def preview_request_payment(
-    *, user: User, request_id: UUID, source_currency: str | None = None
-) -> Preview:
-    money_request = get_money_request(user=user, request_id=request_id, direction="incoming")
-    price = quote_price(
-        user=user,
-        amount_minor=money_request.amount_minor,
-        currency=money_request.currency,
-        source_currency=source_currency,
-    )
-    return preview_debit(
-        user=user,
-        price=price,
-        recipient=Person(money_request.requester_name, money_request.requester),
-        refusal=find_refusal(lambda: check_request_open(money_request)),
-    )

@@ -32,7 +32,12 @@ class RequestPaymentHandler(Protocol):
     def record_payment(self, money_request: MoneyRequest, payment: Transaction) -> None: ...
 
 
-payment_handlers: dict[str, RequestPaymentHandler] = {}
+_payment_handlers: dict[str, RequestPaymentHandler] = {}
+
+
+def register_payment_handler(reference_type: ReferenceType, handler: RequestPaymentHandler) -> None:
+    """Apps register their handlers in `AppConfig.ready`."""
+    _payment_handlers[reference_type] = handler
 
 
 def open_money_request(
@@ -102,7 +107,7 @@ def pay_money_request(
     *, user: User, idempotency_key: UUID, request_id: UUID, quote_id: UUID | None = None
 ) -> Transaction:
     money_request = get_money_request(user=user, request_id=request_id, direction="incoming")
-    handler = payment_handlers.get(money_request.reference_type)
+    handler = _payment_handlers.get(money_request.reference_type)
     if handler:
         handler.lock_reference(money_request)
     close_money_request(money_request, RequestStatus.PAID)

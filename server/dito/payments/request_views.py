@@ -12,11 +12,10 @@ from dito.payments import request_services
 from dito.payments.activity_serializers import TransactionSerializer
 from dito.payments.base_views import MoneyView, PreviewView
 from dito.payments.models import MoneyRequest
-from dito.payments.previews import preview_money_request
+from dito.payments.previews import preview_money_request, preview_request_payment
 from dito.payments.request_selectors import (
     get_money_request,
     list_money_requests,
-    preview_request_payment,
 )
 from dito.payments.request_serializers import (
     DIRECTIONS,

@@ -3,6 +3,7 @@ from datetime import timedelta
 from celery import shared_task
 from django.utils import timezone
 
+from dito.core.jobs import enqueue_each
 from dito.payments.models import Transaction, TransactionStatus
 from dito.payments.provider_payments import resolve_payment
 
@@ -23,5 +24,4 @@ def poll_pending_payments() -> None:
     overdue = Transaction.objects.filter(
         status=TransactionStatus.PENDING, created_at__lt=timezone.now() - POLL_DELAY
     )
-    for transaction_id in overdue.values_list("id", flat=True).iterator():
-        resolve_pending_payment.delay(str(transaction_id))
+    enqueue_each(resolve_pending_payment, overdue)

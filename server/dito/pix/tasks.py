@@ -4,6 +4,7 @@ from celery import shared_task
 from django.db.models import QuerySet
 from django.utils import timezone
 
+from dito.core.jobs import enqueue_each
 from dito.pix.models import PixParse, PixPayment
 from dito.pix.refunds import poll_refunds
 
@@ -19,9 +20,8 @@ def poll_payment_refunds(transaction_id: str) -> None:
 
 
 @shared_task
-def queue_refund_polls() -> None:
-    for transaction_id in _list_payments_due_for_poll().values_list("pk", flat=True).iterator():
-        poll_payment_refunds.delay(str(transaction_id))
+def enqueue_refund_polls() -> None:
+    enqueue_each(poll_payment_refunds, _list_payments_due_for_poll())
 
 
 @shared_task

@@ -1,9 +1,8 @@
-import math
-
 from django.db import models
 from django.utils import timezone
 
 from dito.accounts.models import User
+from dito.core.expiry import get_remaining_seconds
 from dito.core.models import BaseModel, build_currency_field
 
 
@@ -49,7 +48,7 @@ class Proposal(BaseModel):
 
     @property
     def expires_in_seconds(self) -> int:
-        return max(0, math.ceil((self.expires_at - timezone.now()).total_seconds()))
+        return get_remaining_seconds(self.expires_at)
 
     @property
     def current_state(self) -> str:

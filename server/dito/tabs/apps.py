@@ -6,8 +6,8 @@ class TabsConfig(AppConfig):
 
     def ready(self) -> None:
         from dito.payments.models import ReferenceType
-        from dito.payments.request_services import payment_handlers
+        from dito.payments.request_services import register_payment_handler
         from dito.tabs import receivers, reconciliation  # noqa: F401
         from dito.tabs.settlement_services import SettlementRequestHandler
 
-        payment_handlers[ReferenceType.TAB] = SettlementRequestHandler()
+        register_payment_handler(ReferenceType.TAB, SettlementRequestHandler())

@@ -46,7 +46,7 @@ class Split:
 def calculate_split(state: TabState, source: SplitInput, edited: TabEntry | None = None) -> Split:
     """Convert, then split. An edit of `edited` in the same currency keeps its rate."""
     rate = _get_rate(source.currency, state.tab.currency, edited)
-    tab_amount_minor = _convert(source, state.tab.currency, rate)
+    tab_amount_minor = _convert_amount(source, state.tab.currency, rate)
     weights = _get_weights(state, source)
     is_exact = source.split_mode == SplitMode.EXACT
     unassigned_minor = source.amount_minor - sum(weights.values()) if is_exact else 0
@@ -80,7 +80,7 @@ def _get_rate(currency: str, tab_currency: str, edited: TabEntry | None) -> Deci
     return get_currency_pair(from_currency=currency, to_currency=tab_currency).rate
 
 
-def _convert(source: SplitInput, tab_currency: str, rate: Decimal | None) -> int:
+def _convert_amount(source: SplitInput, tab_currency: str, rate: Decimal | None) -> int:
     if rate is None:
         return source.amount_minor
     pair = CurrencyPair(

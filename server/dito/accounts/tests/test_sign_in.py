@@ -1,5 +1,4 @@
 import email
-import socket
 from datetime import timedelta
 
 import pytest
@@ -7,6 +6,7 @@ from aiosmtpd.controller import Controller
 from django.utils import timezone
 from rest_framework.test import APIClient
 
+from dev.ports import find_free_port
 from dev.testing import run_concurrently
 from dito.accounts.models import DeviceSession, SignInCode
 
@@ -30,11 +30,6 @@ def verify_code(code, address=EMAIL):
 
 def build_wrong_code(code):
     return f"{(int(code) + 1) % 10**6:06}"
-
-
-def find_free_port():
-    with socket.create_server(("127.0.0.1", 0)) as server:
-        return server.getsockname()[1]
 
 
 class RecordingSmtpHandler:

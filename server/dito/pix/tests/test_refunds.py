@@ -16,7 +16,7 @@ from dito.payments.provider_payments import ProviderTimeoutError
 from dito.pix.gateway import SettledRefund
 from dito.pix.models import PixPayment
 from dito.pix.refunds import credit_refund
-from dito.pix.tasks import queue_refund_polls
+from dito.pix.tasks import enqueue_refund_polls
 
 BALANCES_AFTER_PAYMENT = {"USD": 50_00 - 4_67}
 # A refund returns the converted amount. The fee is kept.
@@ -30,7 +30,7 @@ def payment_id(scan, pay):
 
 def run_poll(**elapsed):
     with time_machine.travel(timezone.now() + timedelta(**elapsed)):
-        queue_refund_polls()
+        enqueue_refund_polls()
 
 
 def test_reported_refund_is_credited_once(scan, pay, user):

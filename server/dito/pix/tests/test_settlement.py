@@ -103,7 +103,7 @@ def test_crash_before_the_commit_debits_nothing(scan, pay, user, submit_spy):
     "interrupted_step",
     [
         "dito.pix.views.submit_payment",
-        "dito.pix.settlement._store_end_to_end_id",
+        "dito.pix.provider_routes._store_end_to_end_id",
         "dito.payments.provider_payments.complete_transaction",
     ],
 )

@@ -1,8 +1,8 @@
-"""How a pending Pix `Transaction` reaches the gateway."""
+"""Connects pending Pix payments to the Pix gateway."""
 
 from dito.ledger.models import Account
-from dito.payments.models import Transaction
-from dito.payments.provider_payments import ProviderRoute
+from dito.payments.models import Transaction, TransactionType
+from dito.payments.provider_payments import ProviderRoute, register_provider_route
 from dito.pix.gateway import PaymentOrder, PixResult, get_pix_gateway
 from dito.pix.models import PixPayment
 
@@ -32,9 +32,12 @@ def _store_end_to_end_id(pending: Transaction, result: PixResult) -> PixResult:
     return result
 
 
-PIX_ROUTE = ProviderRoute(
-    label="Pix payment",
-    clearing_account=Account.PIX_CLEARING,
-    submit=_submit_order,
-    get_status=_get_status,
+register_provider_route(
+    TransactionType.PIX,
+    ProviderRoute(
+        label="Pix payment",
+        clearing_account=Account.PIX_CLEARING,
+        submit=_submit_order,
+        get_status=_get_status,
+    ),
 )
