@@ -1,10 +1,11 @@
 import { expect, type Page } from '@playwright/test';
 
 import { STORAGE_KEYS } from '../../apps/mobile/dev/services/storageKeys';
+import { type Caller } from './api';
 import { API_URL } from './environment';
 
 /** Opens `path` with the caller's token already on the device. */
-export async function signIn(page: Page, caller: { token: string }, path = '/'): Promise<void> {
+export async function signIn(page: Page, caller: Caller, path = '/'): Promise<void> {
   // A static file gives access to the origin's storage without starting the app.
   await page.goto('/metadata.json');
   await page.evaluate(

@@ -13,6 +13,11 @@ interface UserOptions {
   contacts?: string[];
 }
 
+/** Whoever a call is made as: a `TestUser`, one of their contacts or another device's session. */
+export interface Caller {
+  token: string;
+}
+
 export interface TestUser {
   user: { id: string; handle: string; email: string };
   token: string;
@@ -22,7 +27,7 @@ export interface TestUser {
 
 /** Calls the real API as `caller`, and throws unless it succeeds: `callApi(user, 'GET /me')`. */
 export async function callApi(
-  caller: { token: string } | null,
+  caller: Caller | null,
   operation: string,
   body?: object,
 ): Promise<any> {
@@ -45,10 +50,7 @@ export function createUser(options: UserOptions = {}): Promise<TestUser> {
   return callApi(null, 'POST /dev/users', options);
 }
 
-export async function getBalanceMinor(
-  caller: { token: string },
-  currency: string,
-): Promise<number> {
+export async function getBalanceMinor(caller: Caller, currency: string): Promise<number> {
   const { balances } = await callApi(caller, 'GET /balances');
   return balances.find((row: { currency: string }) => row.currency === currency)?.amountMinor ?? 0;
 }
@@ -67,7 +69,7 @@ export async function readSignInCode(email: string): Promise<string> {
 export async function signInOnAnotherDevice(
   { user: { email } }: TestUser,
   deviceName: string,
-): Promise<{ token: string }> {
+): Promise<Caller> {
   await callApi(null, 'POST /auth/code', { email });
   const code = await readSignInCode(email);
   return callApi(null, 'POST /auth/verify', { email, code, deviceName });

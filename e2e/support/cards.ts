@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 import { randomUUID } from 'node:crypto';
 
-import { callApi } from './api';
+import { callApi, type Caller } from './api';
 
 /** The numbers that the stand-in card gateway knows. */
 export const SAMPLE_CARDS = {
@@ -13,10 +13,7 @@ export const SAMPLE_CARDS = {
 };
 
 /** Links a card through the API. */
-export function linkCard(
-  caller: { token: string },
-  number = SAMPLE_CARDS.succeeds,
-): Promise<{ id: string }> {
+export function linkCard(caller: Caller, number = SAMPLE_CARDS.succeeds): Promise<{ id: string }> {
   const details = { number, expiryMonth: 8, expiryYear: 2039, securityCode: '123' };
   return callApi(caller, 'POST /cards', { idempotencyKey: randomUUID(), ...details });
 }

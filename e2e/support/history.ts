@@ -1,17 +1,10 @@
 import { randomUUID } from 'node:crypto';
 
-import { callApi, createUser, type TestUser } from './api';
-
-type Caller = { token: string };
-type Payment = { amountMinor: number; currency: string; note?: string; quoteId?: string };
-
-export function sendMoney(sender: Caller, contactId: string, payment: Payment) {
-  const body = { type: 'send', contactId, idempotencyKey: randomUUID(), ...payment };
-  return callApi(sender, 'POST /transactions', body);
-}
+import { callApi, createUser, type Caller, type TestUser } from './api';
+import { sendMoney } from './payments';
 
 /** Adds `user` to the contacts of `owner`, and returns the contact's id. */
-export async function addContact(owner: Caller, { user }: TestUser): Promise<string> {
+async function addContact(owner: Caller, { user }: TestUser): Promise<string> {
   const body = { identifier: user.handle, idempotencyKey: randomUUID() };
   return (await callApi(owner, 'POST /contacts', body)).id;
 }

@@ -1,7 +1,16 @@
+import { randomUUID } from 'node:crypto';
+
 import type { Page } from '@playwright/test';
 
 import { signIn } from './actions';
-import type { TestUser } from './api';
+import { callApi, type Caller, type TestUser } from './api';
+
+type Payment = { amountMinor: number; currency: string; note?: string; quoteId?: string };
+
+export function sendMoney(sender: Caller, contactId: string, payment: Payment) {
+  const body = { type: 'send', contactId, idempotencyKey: randomUUID(), ...payment };
+  return callApi(sender, 'POST /transactions', body);
+}
 
 /** Signs `sender` in and opens Review for a send to their first contact. */
 export async function openSendReview(

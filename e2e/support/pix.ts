@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import type { Page } from '@playwright/test';
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
@@ -25,7 +26,7 @@ export async function pastePixCode(page: Page, user: TestUser, payload: string):
 export async function payPixCode(user: TestUser, qrPayload: string): Promise<string> {
   const { id: parseId } = await callApi(user, 'POST /pix/parse', { qrPayload });
   const { quote } = await callApi(user, 'POST /pix/payments/preview', { parseId });
-  const body = { idempotencyKey: crypto.randomUUID(), parseId, quoteId: quote.id };
+  const body = { idempotencyKey: randomUUID(), parseId, quoteId: quote.id };
   return (await callApi(user, 'POST /pix/payments', body)).id;
 }
 

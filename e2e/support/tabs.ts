@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import { callApi, type TestUser } from './api';
+import { callApi, type Caller, type TestUser } from './api';
 
 export interface TestTab {
   id: string;
@@ -20,7 +20,7 @@ export function createTab(creator: TestUser, fields: object = {}): Promise<TestT
 
 /** Adds a $90.00 equal expense that the member at `payerIndex` paid. */
 export function addExpense(
-  caller: { token: string },
+  caller: Caller,
   tab: TestTab,
   { payerIndex = 0, ...fields }: { payerIndex?: number; [field: string]: unknown } = {},
 ): Promise<{ id: string; payerId: string; version: number }> {

@@ -2,4 +2,4 @@ export { ContactIdentityRow } from './ContactIdentityRow';
 export { ContactPicker } from './ContactPicker';
 export { ContactStep } from './ContactStep';
 export { describeIdentity, type Identity } from './describeContact';
-export { useContact, useCreateContact, useHandleOwner } from './queries';
+export { useCreateContact, useHandleOwner } from './queries';

@@ -1,2 +1,2 @@
 export { FailedSchedules } from './FailedSchedules';
-export { useScheduleReview, type NewSchedule } from './useScheduleReview';
+export { useScheduleReview } from './useScheduleReview';

@@ -1,2 +1,2 @@
 export { SavingsCard } from './SavingsCard';
-export { useSavingsReview, type SavingsMove } from './useSavingsReview';
+export { useSavingsReview } from './useSavingsReview';
