@@ -15,6 +15,7 @@ from dito.account_closure.erasure import (
 from dito.account_closure.models import DeletionRequest, DeletionStatus
 from dito.account_closure.selectors import list_blockers
 from dito.accounts.models import User
+from dito.accounts.selectors import lock_user
 from dito.contacts.services import lock_related_contacts
 from dito.core.errors import RefusalError
 from dito.core.idempotency import make_idempotent
@@ -42,7 +43,7 @@ def request_deletion(*, user: User, idempotency_key: UUID) -> None:
 
 @transaction.atomic
 def withdraw_deletion_request(*, user: User) -> None:
-    _lock_user(user)
+    lock_user(user)
     _resolve_open_request(user, DeletionStatus.WITHDRAWN)
     publish_change(user.id)
 
@@ -53,7 +54,7 @@ def close_account_if_possible(*, user: User) -> None:
         return
     # Money can arrive after that unlocked check. A blocker found under the locks rolls all back.
     with suppress(_ClosureBlockedError), transaction.atomic():
-        _lock_user(user)
+        lock_user(user)
         if _resolve_open_request(user, DeletionStatus.COMPLETED):
             _end_commitments(user)
             _close_ledger_accounts(user)
@@ -63,7 +64,7 @@ def close_account_if_possible(*, user: User) -> None:
 
 @make_idempotent(DeletionRequest)
 def _record_request(*, user: User, idempotency_key: UUID) -> DeletionRequest:
-    _lock_user(user)
+    lock_user(user)
     current_request = user.deletion_requests.exclude(status=DeletionStatus.WITHDRAWN).first()
     if current_request is not None:
         return current_request
@@ -76,10 +77,6 @@ def _record_request(*, user: User, idempotency_key: UUID) -> DeletionRequest:
             link="/profile/delete",
         )
     return DeletionRequest.objects.create(user=user)
-
-
-def _lock_user(user: User) -> None:
-    user.refresh_from_db(from_queryset=User.objects.select_for_update(no_key=True))
 
 
 def _resolve_open_request(user: User, status: DeletionStatus) -> bool:

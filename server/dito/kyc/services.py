@@ -6,6 +6,7 @@ from django.core.files.base import ContentFile
 from django.core.files.storage import default_storage
 
 from dito.accounts.models import KycStatus, User
+from dito.accounts.selectors import lock_user
 from dito.core.errors import RefusalError
 from dito.core.idempotency import make_idempotent
 from dito.core.jobs import enqueue_after_commit
@@ -26,7 +27,7 @@ def submit_identity(
     selfie: bytes,
 ) -> Submission:
     """Store a submission and queue its check. The photos are the output of `sanitize_photo`."""
-    user.refresh_from_db(from_queryset=User.objects.select_for_update(no_key=True))
+    lock_user(user)
     _check_can_submit(user)
     user.kyc_status = KycStatus.PENDING
     user.save(update_fields=["kyc_status"])

@@ -2,6 +2,7 @@ from django.conf import settings
 from django.db import transaction
 
 from dito.accounts.models import DeviceSession, User
+from dito.accounts.selectors import lock_user
 from dito.core.jobs import enqueue_after_commit
 from dito.notifications.events import publish_change, publish_event
 from dito.notifications.models import Notification, NotificationCategory, PushToken
@@ -32,7 +33,7 @@ def notify_user(
 
 def update_notification_settings(*, user: User, is_enabled_by_category: dict[str, bool]) -> None:
     with transaction.atomic():
-        user.refresh_from_db(from_queryset=User.objects.select_for_update(no_key=True))
+        lock_user(user)
         changed_categories = set(is_enabled_by_category)
         muted_categories = set(user.muted_notification_categories) - changed_categories
         muted_categories |= {name for name, is_on in is_enabled_by_category.items() if not is_on}
