@@ -10,6 +10,7 @@ import {
   cancelProposalMutation,
   clearChatMessagesMutation,
   createChatMessage,
+  flattenPages,
   listChatMessagesInfiniteOptions,
   listChatMessagesInfiniteQueryKey,
   listChatSuggestionsOptions,
@@ -24,16 +25,12 @@ import {
 
 type History = InfiniteData<ChatMessagePage>;
 
-function selectMessages(history: History): ChatMessage[] {
-  return history.pages.flatMap((page) => page.results);
-}
-
 /** The conversation, newest message first. */
 export function useMessages() {
   return useInfiniteQuery({
     ...listChatMessagesInfiniteOptions(),
     ...PAGINATION,
-    select: selectMessages,
+    select: flattenPages,
   });
 }
 
@@ -48,7 +45,7 @@ function expireProposal(message: ChatMessage): ChatMessage {
 
 function addReply(history: History, text: string, reply: ChatMessage): History {
   const [firstPage, ...olderPages] = history.pages;
-  if (!firstPage || selectMessages(history).some(({ id }) => id === reply.id)) return history;
+  if (!firstPage || flattenPages(history).some(({ id }) => id === reply.id)) return history;
   const userMessage: ChatMessage = { ...reply, id: `${reply.id}-prompt`, role: 'user', text };
   // As on the server, a new Proposal replaces the open one.
   const earlierMessages = reply.proposal

@@ -8,7 +8,7 @@ import { useSendReview } from '@/features/send';
 import { useSettlementReview, useSplitReview } from '@/features/tabs';
 
 /** The API leaves a field null unless the Proposal's action uses it. */
-function requireField<T>(value: T | null | undefined): T {
+function requireField<Value>(value: Value | null | undefined): Value {
   if (value === null || value === undefined)
     throw new Error('proposal lacks a field of its action');
   return value;
