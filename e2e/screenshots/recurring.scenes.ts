@@ -9,13 +9,13 @@ import {
   failRequests,
   getDateAfter,
   goOffline,
+  LONG_NAME,
   runJob,
   signIn,
   stallRequests,
   test,
 } from '../support';
 
-const LONG_NAME = 'Maria Eduarda Gonçalves de Albuquerque Cavalcanti';
 const BALANCES = [{ currency: 'USD', amountMinor: 2_480_55 }];
 
 test('list states', async ({ page, capture }) => {

@@ -7,12 +7,12 @@ import {
   expect,
   failRequests,
   goOffline,
+  LONG_NAME,
   signIn,
   stallRequests,
   test,
 } from '../support';
 
-const LONG_NAME = 'Maria Eduarda Gonçalves de Albuquerque Cavalcanti';
 const BALANCES = [
   { currency: 'USD', amountMinor: 2_480_55 },
   { currency: 'EUR', amountMinor: 612_10 },

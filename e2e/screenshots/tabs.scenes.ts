@@ -9,12 +9,11 @@ import {
   expect,
   failRequests,
   goOffline,
+  LONG_NAME,
   signIn,
   stallRequests,
   test,
 } from '../support';
-
-const LONG_NAME = 'Maria Eduarda Gonçalves de Albuquerque Cavalcanti';
 
 function pressButton(page: Page, name: string | RegExp) {
   return page.getByRole('button', { name, exact: true }).last().click();

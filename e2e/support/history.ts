@@ -3,6 +3,9 @@ import { randomUUID } from 'node:crypto';
 import { callApi, createUser, type Caller, type TestUser } from './api';
 import { sendMoney } from './payments';
 
+/** Wider than a row at every screen width. */
+export const LONG_NAME = 'Maria Eduarda Gonçalves de Albuquerque Cavalcanti';
+
 /** Adds `user` to the contacts of `owner`, and returns the contact's id. */
 async function addContact(owner: Caller, { user }: TestUser): Promise<string> {
   const body = { identifier: user.handle, idempotencyKey: randomUUID() };

@@ -56,7 +56,7 @@ def prepare_response(*, user: User, text: str, state: DialogueState) -> Response
         if isinstance(turn.outcome, Navigation):
             return Response(answer_navigation(user=user, navigation=turn.outcome), turn.state)
         if isinstance(turn.outcome, Instruction):
-            return _propose(user, turn.outcome, turn.state, wallet)
+            return _propose_action(user, turn.outcome, turn.state, wallet)
     except ClarificationNeededError as error:
         reply = error.reply
         pending = replace(turn.state, pending_slot=reply.pending_slot, options=reply.options)
@@ -70,7 +70,7 @@ def prepare_response(*, user: User, text: str, state: DialogueState) -> Response
     return Response(turn.outcome, turn.state)
 
 
-def _propose(
+def _propose_action(
     user: User, instruction: Instruction, state: DialogueState, wallet: Wallet
 ) -> Response:
     terms = prepare_proposal(user=user, instruction=instruction, wallet=wallet)

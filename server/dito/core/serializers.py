@@ -104,14 +104,14 @@ class RateField(serializers.DecimalField):
 
 
 def parse_body(request: Request, serializer_class: type[ApiSerializer]) -> dict[str, Any]:
-    return _validate(serializer_class(data=request.data))
+    return _get_validated_data(serializer_class(data=request.data))
 
 
 def parse_query(request: Request, serializer_class: type[ApiSerializer]) -> dict[str, Any]:
-    return _validate(serializer_class(data=request.query_params))
+    return _get_validated_data(serializer_class(data=request.query_params))
 
 
-def _validate(serializer: ApiSerializer) -> dict[str, Any]:
+def _get_validated_data(serializer: ApiSerializer) -> dict[str, Any]:
     serializer.is_valid(raise_exception=True)
     return dict(serializer.validated_data)
 

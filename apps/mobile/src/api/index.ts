@@ -1,6 +1,6 @@
 export { ApiProvider } from './ApiProvider';
 export { setApiUrl, setBearerToken, subscribeToTokenRejection } from './client';
-export { useConnectivity, type Connectivity } from './connectivity';
+export { useConnectivity } from './connectivity';
 export { ErrorBanner } from './ErrorBanner';
 export { getErrorMessage, setFormErrors, toApiError, type ApiError } from './errors';
 export * from './generated/@tanstack/react-query.gen';

@@ -55,7 +55,7 @@ def interpret_message(text: str, *, state: DialogueState, wallet: Wallet) -> Tur
     if not _is_question(message) and (turn := _handle_commands(message, state, wallet)):
         return turn
     if message.has_negated_command and message.topic is None:
-        return _cancel(state, fallback=replies.NOTHING_PREPARED)
+        return _cancel_draft(state, fallback=replies.NOTHING_PREPARED)
     return _handle_question(message, state, wallet)
 
 
@@ -104,16 +104,20 @@ def _handle_signal(message: ParsedMessage, state: DialogueState, wallet: Wallet)
     if signal is Signal.AFFIRM and state.proposal_id:
         return Turn(replies.CONFIRM_ON_CARD, state)
     if signal is Signal.AFFIRM:
-        return _resolve(draft, state, wallet) if draft else Turn(replies.NOTHING_TO_CONFIRM, state)
+        return (
+            _resolve_turn(draft, state, wallet)
+            if draft
+            else Turn(replies.NOTHING_TO_CONFIRM, state)
+        )
     is_recipient_denied = signal is Signal.DENY and state.pending_slot is SlotName.RECIPIENT
     if is_recipient_denied and draft and draft.slots.people:
-        return _resolve(replace(draft, slots=replace(draft.slots, people=())), state, wallet)
+        return _resolve_turn(replace(draft, slots=replace(draft.slots, people=())), state, wallet)
     is_bare_cancellation = signal is Signal.CANCEL and not message.words.get_entity(Person)
     fallback = replies.NOTHING_TO_CANCEL if is_bare_cancellation else replies.NOTHING_PREPARED
-    return _cancel(state, fallback=fallback)
+    return _cancel_draft(state, fallback=fallback)
 
 
-def _cancel(state: DialogueState, *, fallback: Reply) -> Turn:
+def _cancel_draft(state: DialogueState, *, fallback: Reply) -> Turn:
     has_pending_work = state.draft is not None or bool(state.queued_commands)
     return Turn(replies.CANCELLED if has_pending_work else fallback, DialogueState())
 
@@ -132,10 +136,10 @@ def _handle_commands(message: ParsedMessage, state: DialogueState, wallet: Walle
     queued = list(state.queued_commands)
     if chosen := next((item for item in queued if item.text == message.words.source), None):
         queued.remove(chosen)
-    turn = _resolve(draft, replace(state, queued_commands=tuple(queued)), wallet)
+    turn = _resolve_turn(draft, replace(state, queued_commands=tuple(queued)), wallet)
     is_answer = state.draft is not None and state.proposal_id is None
     if isinstance(turn.outcome, Instruction) and not is_answer and commands[0].is_uncertain():
-        return _ask(replies.create_confirmation_reply(turn.outcome), turn.state)
+        return _ask_question(replies.create_confirmation_reply(turn.outcome), turn.state)
     return turn
 
 
@@ -156,14 +160,14 @@ def _ask_which_command(commands: list[Command], state: DialogueState) -> Turn | 
         return None
     options = tuple(create_option(command.text) for command in commands[:MAX_OPTION_COUNT])
     reply = replies.create_order_reply(len(commands), options)
-    return _ask(reply, DialogueState(queued_commands=options))
+    return _ask_question(reply, DialogueState(queued_commands=options))
 
 
-def _ask(reply: Reply, state: DialogueState) -> Turn:
+def _ask_question(reply: Reply, state: DialogueState) -> Turn:
     return Turn(reply, replace(state, pending_slot=reply.pending_slot, options=reply.options))
 
 
-def _resolve(draft: Draft, state: DialogueState, wallet: Wallet) -> Turn:
+def _resolve_turn(draft: Draft, state: DialogueState, wallet: Wallet) -> Turn:
     people = draft.slots.people
     next_state = DialogueState(
         draft=draft,
@@ -173,7 +177,7 @@ def _resolve(draft: Draft, state: DialogueState, wallet: Wallet) -> Turn:
     try:
         return Turn(resolve_draft(draft, wallet), next_state)
     except ClarificationNeededError as error:
-        return _ask(error.reply, next_state)
+        return _ask_question(error.reply, next_state)
 
 
 def _handle_question(message: ParsedMessage, state: DialogueState, wallet: Wallet) -> Turn:
@@ -189,13 +193,13 @@ def _handle_question(message: ParsedMessage, state: DialogueState, wallet: Walle
     try:
         check_question_names(question, wallet)
     except ClarificationNeededError as error:
-        return _ask(error.reply, DialogueState(last_question=question))
+        return _ask_question(error.reply, DialogueState(last_question=question))
     return Turn(question, replace(state, last_question=question, last_person=question.person))
 
 
 def _handle_unsupported(message: ParsedMessage, state: DialogueState, wallet: Wallet) -> Turn:
     if state.draft is not None and state.proposal_id is None:
-        turn = _resolve(state.draft, state, wallet)
+        turn = _resolve_turn(state.draft, state, wallet)
         # Repeat the pending question. Only an answer to it can complete the draft.
         if isinstance(turn.outcome, Reply):
             return turn

@@ -89,7 +89,6 @@ RELATIVE_OF_PERSON = compile_pattern(
     rf"(?:{RELATION}|<person>) of <person>",
     r"(?:other|another|different|(?:everyone|everybody|anyone|all) (?:but|except)) <person>",
 )
-RELATION_PATTERN = re.compile(RELATION)
 LOWER_CASE_NON_NAMES = {"will", "may", "bill", "hope"}
 GENERIC_RELATIONS = {"friend", "pal", "buddy", "mate", "relative"}
 

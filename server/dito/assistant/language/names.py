@@ -33,7 +33,6 @@ class NamedRecord(NamedTuple):
 class NameMatch:
     word_count: int
     ids: tuple[UUID, ...]
-    is_full_name: bool
 
 
 class NameIndex:
@@ -74,7 +73,7 @@ class NameIndex:
         if full_matches and word_count > 1:
             records = full_matches
         ids = tuple(record.id for record in records)
-        return NameMatch(word_count, ids, bool(full_matches)) if ids else None
+        return NameMatch(word_count, ids) if ids else None
 
     def match_address(self, address: str) -> tuple[UUID, ...]:
         return tuple(

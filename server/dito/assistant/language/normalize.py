@@ -98,7 +98,7 @@ def normalize_text(source: str, *, name_words: Container[str] = ()) -> Utterance
     """Return the normalized tokens of `source`. Words in `name_words` are never corrected."""
     tokens = [
         replace(token, text=word)
-        for token in _tokenize(source)
+        for token in _tokenize_text(source)
         for word in _expand_word(token.text, name_words)
     ]
     return Utterance(source, _convert_number_words(_remove_commas_in_numbers(tokens)))
@@ -123,7 +123,7 @@ def _fold_text(text: str) -> str:
     return "".join(character for character in decomposed if not unicodedata.combining(character))
 
 
-def _tokenize(source: str) -> Iterator[Token]:
+def _tokenize_text(source: str) -> Iterator[Token]:
     previous_text = ""
     for match in TOKEN_PATTERN.finditer(source):
         entity: Entity | None = None

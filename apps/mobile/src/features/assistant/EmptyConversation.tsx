@@ -2,8 +2,9 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { useTranslation } from '@/i18n';
 import { useMoneyLock } from '@/session';
-import { Banner, Chip, DitoMark, SCREEN_MARGIN, spacing, Text } from '@/ui';
+import { Banner, DitoMark, SCREEN_MARGIN, spacing, Text } from '@/ui';
 
+import { MessageChips } from './MessageChips';
 import { useSuggestions } from './queries';
 import type { Outbox } from './useOutbox';
 
@@ -28,14 +29,7 @@ export function EmptyConversation({ outbox }: { outbox: Outbox }) {
           </Text>
         </View>
         <View style={styles.suggestions}>
-          {suggestions.map(({ label, text }) => (
-            <Chip
-              key={text}
-              label={label}
-              disabled={!outbox.canSend}
-              onPress={() => outbox.sendMessage(text)}
-            />
-          ))}
+          <MessageChips options={suggestions} outbox={outbox} />
         </View>
       </View>
     </ScrollView>

@@ -4,8 +4,9 @@ import { ActivityIndicator, FlatList, StyleSheet, View } from 'react-native';
 
 import type { ChatMessage, Proposal } from '@/api';
 import { formatDayHeading, formatIsoDate, useTranslation } from '@/i18n';
-import { Banner, Chip, SCREEN_MARGIN, spacing, Text, useTheme } from '@/ui';
+import { Banner, SCREEN_MARGIN, spacing, Text, useTheme } from '@/ui';
 
+import { MessageChips } from './MessageChips';
 import { ProposalCard } from './proposal/ProposalCard';
 import type { useMessages } from './queries';
 import { Reply } from './Reply';
@@ -64,14 +65,7 @@ export function Thread({ history, outbox, onConfirm }: ThreadProps) {
             )}
             {options.length > 0 && (
               <View style={styles.options}>
-                {options.map(({ label, text }) => (
-                  <Chip
-                    key={text}
-                    label={label}
-                    disabled={!outbox.canSend}
-                    onPress={() => outbox.sendMessage(text)}
-                  />
-                ))}
+                <MessageChips options={options} outbox={outbox} />
               </View>
             )}
           </Reply>
