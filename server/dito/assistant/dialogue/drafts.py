@@ -59,8 +59,8 @@ def _continues_draft(command: Command, draft: Draft, state: DialogueState) -> bo
         return True
     if action in SAVINGS_ACTIONS and draft.action in PERSON_ACTIONS:
         # In "take it out of my savings", savings is where the payment should come from.
-        is_funding = action is Action.SAVINGS_OUT and (command.refers_back() or bool(old.people))
-        return is_funding and not is_proposed
+        is_about_payment = command.refers_back() or command.has_only_values() or bool(old.people)
+        return action is Action.SAVINGS_OUT and is_about_payment and not is_proposed
     if action in PERSON_ACTIONS and draft.action in PERSON_ACTIONS:
         return _continues_payment(command, draft, is_proposed=is_proposed)
     is_restart = bool(new.amount and old.amount) and not command.refers_back()

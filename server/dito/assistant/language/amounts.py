@@ -133,6 +133,9 @@ def _is_quantity(span: Span) -> bool:
     is_counted_noun = next_word in COUNTED_WORDS or (
         next_word.isalpha() and not is_common_word(next_word)
     )
+    # In text messages, "send it 2 Ana" means "to Ana".
+    if span[0] == "2" and next_word == "<person>":
+        return True
     return is_counted_noun or COUNT_PREFIX.search(span.get_preceding_text()) is not None
 
 

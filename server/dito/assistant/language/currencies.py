@@ -34,6 +34,8 @@ COLLOQUIAL_NAMES = {
     "USDT": ("usdt",),
     "USDC": ("usdc",),
 }
+# As in "R $ 50". "A $" is absent because of "a $5 payment".
+SPACED_DOLLAR_SIGNS = {"r": "BRL", "c": "CAD", "ca": "CAD", "au": "AUD", "mx": "MXN"}
 # These codes and units are more often names or English words.
 HOMOGRAPHS = {"all", "bob", "cup", "gel", "mad", "mop", "pen", "ron", "sos", "top", "try", "bam"}
 HOMOGRAPHS |= {"cop", "rub", "gold", "marks", "won", "lei", "kina", "tala", "som", "rand", "dong"}
@@ -61,6 +63,7 @@ def _build_tables() -> tuple[dict[str, Currency], dict[str, Currency]]:
             countries[normalize_text(country).text] = Currency(code)
     for code, aliases in COLLOQUIAL_NAMES.items():
         names |= dict.fromkeys(aliases, Currency(code))
+    names |= {f"{letters} $": Currency(code) for letters, code in SPACED_DOLLAR_SIGNS.items()}
     names |= dict.fromkeys(("$", "dollar", "dollars", "buck", "bucks"), DOLLAR)
     return {name: names[name] for name in names if name and name not in HOMOGRAPHS}, countries
 

@@ -156,3 +156,19 @@ def test_ambiguous_person_in_a_split_is_resolved_in_place():
     outcome = interpret("split 90 with Alex and Sam", "Silva", contacts=TWO_ALEXES)
 
     assert describe(outcome) == "split 9000 USD Alex Silva, Sam"
+
+
+def test_amount_from_savings_continues_a_send():
+    outcome = interpret("I need to send a payment", "75 dollars from my savings account", "Sam")
+
+    assert describe(outcome) == "send 7500 USD Sam"
+
+
+def test_digit_that_stands_for_to_is_not_the_amount():
+    assert describe(interpret("send it 2 Sam", "40")) == "send 4000 USD Sam"
+
+
+def test_dollar_sign_keeps_its_letters_across_a_space():
+    outcome = interpret("send Sam R $ 50", currencies=("USD", "BRL"))
+
+    assert describe(outcome) == "send 5000 BRL Sam"
