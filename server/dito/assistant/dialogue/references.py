@@ -28,6 +28,7 @@ def resolve_person(person: Person, contacts: NameIndex) -> NamedRecord:
     link = Link(f"Add {name} as a contact", f"/contacts/new?{urlencode({'name': name})}")
     if not candidates:
         text = f"“{name}” isn’t in your contacts. Add them first, or name someone else."
+        options = (Option(f"I’ve added {name}", name),)
     elif len(candidates) == 1:
         text = f"“{name}” isn’t in your contacts. Did you mean {candidates[0].name}?"
     else:

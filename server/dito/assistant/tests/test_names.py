@@ -64,6 +64,10 @@ def test_unknown_name_offers_to_add_a_contact():
     assert interpret("send Zed 50").link.path == "/contacts/new?name=Zed"
 
 
+def test_unknown_name_offers_to_retry_after_the_contact_is_added():
+    assert [option.text for option in interpret("send Zed 50").options] == ["Zed"]
+
+
 @pytest.mark.parametrize(
     "text",
     [
