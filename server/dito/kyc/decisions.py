@@ -68,8 +68,8 @@ def _approve_submission(submission: Submission) -> None:
         user=user,
         category=NotificationCategory.ACCOUNT,
         title="You’re verified",
-        body="Add funds to start sending, saving and paying.",
-        link="/add-funds",
+        body="Add funds to start sending, exchanging and saving.",
+        link="/onboarding",
     )
 
 

@@ -43,6 +43,14 @@ describe('the WebSocket', () => {
     expect(screen).toHavePathname('/savings');
   });
 
+  it('shows no toast for a notification about the current screen', async () => {
+    await renderScreen(null);
+
+    await receive({ type: 'notification', title: 'Alex paid', body: '$5.00', link: '/screen' });
+
+    expect(screen.queryByText('Alex paid')).toBeNull();
+  });
+
   it('reconnects after the connection is lost', async () => {
     await renderScreen(null);
 

@@ -1,5 +1,6 @@
 import { focusManager, useQueryClient } from '@tanstack/react-query';
-import { useEffect, useSyncExternalStore } from 'react';
+import { usePathname } from 'expo-router';
+import { useEffect, useEffectEvent, useSyncExternalStore } from 'react';
 
 import { refreshQueries, useConnectivity } from '@/api';
 import { useSession } from '@/session';
@@ -15,27 +16,30 @@ export function useLiveUpdates(): void {
   const showToast = useToast();
   const isOnline = useConnectivity() === 'online';
   const isForeground = useSyncExternalStore(focusManager.subscribe, () => focusManager.isFocused());
+  const pathname = usePathname();
+
+  const handleEvent = useEffectEvent((event: LiveEvent) => {
+    // `ready` refetches too, for the changes that were made while disconnected.
+    void refreshQueries(queryClient);
+    // The screen that a notification links to shows the same news after the refetch.
+    if (event.type === 'notification' && event.link !== pathname) {
+      showToast({
+        kind: 'info',
+        title: event.title,
+        message: event.body,
+        onPress: () => openLink(event.link),
+      });
+    }
+  });
 
   useEffect(() => {
     if (!token || !isOnline || !isForeground) return;
 
-    function handleEvent(event: LiveEvent) {
-      // `ready` refetches too, for the changes that were made while disconnected.
-      void refreshQueries(queryClient);
-      if (event.type === 'notification') {
-        showToast({
-          kind: 'info',
-          title: event.title,
-          message: event.body,
-          onPress: () => openLink(event.link),
-        });
-      }
-    }
     return connectLiveUpdates(token, {
       onEvent: handleEvent,
       // Polls while the socket is down, which also reveals a server that has become unreachable.
       onReconnecting: () => void refreshQueries(queryClient),
       onTokenRejected: expireSession,
     });
-  }, [expireSession, isForeground, isOnline, queryClient, showToast, token]);
+  }, [expireSession, isForeground, isOnline, queryClient, token]);
 }
