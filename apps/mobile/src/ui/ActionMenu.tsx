@@ -15,7 +15,7 @@ import { createStyles, radius, shadows, spacing, useIsLargeText, type Tone } fro
 import { Touchable } from './Touchable';
 import { useScreenBlur } from './useScreenBlur';
 
-/** In a shorter window the rows drop their subtitles, so that more of them fit. */
+/** In a shorter window the rows are compact and drop their subtitles, so that all of them fit. */
 const MIN_HEIGHT_FOR_SUBTITLES = 700;
 
 type MenuEntry = { title: string; subtitle: string; onPress: () => void };
@@ -103,6 +103,7 @@ export function ActionMenu({ featuredItem, items, notice }: ActionMenuProps) {
                 title={item.title}
                 subtitle={showsSubtitles ? item.subtitle : undefined}
                 leading={<IconTile icon={item.icon} tone={item.tone} />}
+                compact={!showsSubtitles}
                 disabled={item.disabled}
                 onPress={() => selectEntry(item)}
               />

@@ -22,6 +22,8 @@ export type ListRowProps = {
   /** Makes the row one choice of several, with a check mark when true. */
   selected?: boolean;
   disabled?: boolean;
+  /** A shorter row, for a menu in a short window. */
+  compact?: boolean;
   onPress?: () => void;
   onLongPress?: () => void;
   /** Defaults to the row's content, read in order. */
@@ -40,6 +42,7 @@ export function ListRow({
   trailing,
   selected,
   disabled = false,
+  compact = false,
   onPress,
   onLongPress,
   showChevron = onPress !== undefined && !trailing && selected === undefined,
@@ -47,6 +50,7 @@ export function ListRow({
 }: ListRowProps) {
   const isLargeText = useIsLargeText();
   const lineCount = isLargeText ? undefined : 2;
+  const rowStyle = [styles.row, compact && styles.compactRow];
 
   const content = (
     <>
@@ -79,7 +83,7 @@ export function ListRow({
   if (onPress === undefined) {
     return (
       // A trailing control must stay reachable, so only a labelled or text-only row is one element.
-      <View {...props} accessible={!trailing || !!props.accessibilityLabel} style={styles.row}>
+      <View {...props} accessible={!trailing || !!props.accessibilityLabel} style={rowStyle}>
         {content}
       </View>
     );
@@ -94,7 +98,7 @@ export function ListRow({
       disabled={disabled}
       onPress={() => onPress()}
       onLongPress={onLongPress}
-      style={[styles.row, disabled && styles.disabled]}
+      style={[rowStyle, disabled && styles.disabled]}
     >
       {content}
     </Touchable>
@@ -110,6 +114,7 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.md,
     paddingHorizontal: spacing.lg,
   },
+  compactRow: { minHeight: 52, paddingVertical: spacing.xs },
   body: {
     flex: 1,
     flexDirection: 'row',
@@ -120,7 +125,7 @@ const styles = StyleSheet.create({
   },
   texts: { flexGrow: 1, flexShrink: 1, flexBasis: 92, gap: 1 },
   fullWidth: { flexBasis: '100%' },
-  trailing: { maxWidth: '100%', alignItems: 'flex-end', gap: 1 },
-  stackedTrailing: { alignItems: 'flex-start' },
+  trailing: { maxWidth: '100%', marginLeft: 'auto', alignItems: 'flex-end', gap: 1 },
+  stackedTrailing: { marginLeft: 0, alignItems: 'flex-start' },
   disabled: { opacity: 0.5 },
 });
