@@ -21,7 +21,7 @@ function describeBlocker({ kind, amountMinor, currency, id, name }: Blocker): De
       return {
         title: i18n.t(`deletion.blockers.${kind}Title`),
         subtitle: i18n.t(`deletion.blockers.${kind}`, { amount }),
-        leading: <IconTile icon="trending-up-outline" tone="positive" />,
+        leading: <IconTile icon="leaf-outline" tone="brand" />,
         path: '/savings',
       };
     case 'tab':

@@ -26,7 +26,7 @@ const LINKS = {
   cards: { href: '/cards', icon: 'card-outline', tone: 'blue' },
   withdraw: { href: '/withdraw', icon: 'arrow-up-outline', tone: 'blue' },
   recurring: { href: '/recurring', icon: 'repeat-outline', tone: 'blue' },
-  savings: { href: '/savings', icon: 'trending-up-outline', tone: 'blue' },
+  savings: { href: '/savings', icon: 'leaf-outline', tone: 'blue' },
   limits: { href: '/profile/limits', icon: 'speedometer-outline', tone: 'blue' },
   notifications: { href: '/profile/notifications', icon: 'notifications-outline', tone: 'violet' },
   devices: { href: '/profile/devices', icon: 'phone-portrait-outline', tone: 'teal' },

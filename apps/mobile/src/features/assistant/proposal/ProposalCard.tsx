@@ -26,8 +26,8 @@ const ACTION_ICONS: Record<Proposal['action'], IconName> = {
   exchange: 'swap-horizontal',
   recurring: 'repeat',
   pix: 'qr-code',
-  savings_in: 'trending-up',
-  savings_out: 'wallet',
+  savings_in: 'leaf-outline',
+  savings_out: 'leaf-outline',
 };
 
 const STATE_TONES: Record<Proposal['state'], Tone> = {
