@@ -19,7 +19,6 @@ test('Home with history', async ({ page, capture }) => {
   await page.getByRole('button', { name: 'Close actions' }).click();
 
   await page.getByRole('button', { name: 'Hide balances' }).click();
-  await page.getByRole('button', { name: /Dinner/ }).scrollIntoViewIfNeeded();
   await capture('hidden-balances');
 
   await page.getByRole('button', { name: 'Show balances' }).click();

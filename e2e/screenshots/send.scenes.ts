@@ -97,6 +97,20 @@ test('send', async ({ page, capture }) => {
   await capture('send-over-limit');
 });
 
+test('a pay link', async ({ page, capture }) => {
+  const { user } = await createUser({ name: LONG_NAME });
+  await signIn(page, await createUser({ balances: BALANCES }), `/pay/${user.handle}`);
+  await expect(page.getByRole('textbox', { name: 'Amount' })).toBeVisible();
+  await capture('pay-link');
+
+  await page.getByRole('button', { name: /^Change currency/ }).click();
+  await capture('currency-picker');
+
+  await page.goto('/pay/nobody');
+  await expect(page.getByText('This isn’t available')).toBeVisible();
+  await capture('pay-link-unknown');
+});
+
 test('exchange', async ({ page, capture }) => {
   await signIn(page, await createUser({ balances: BALANCES }), '/exchange');
   await expect(page.getByText('You get')).toBeVisible();
@@ -141,4 +155,8 @@ test('requests', async ({ page, capture }) => {
   await signIn(page, alex, `/requests/${request.id}`);
   await expect(page.getByText('Pay from')).toBeVisible();
   await capture('request-incoming');
+
+  await callApi(alex, `POST /requests/${request.id}/decline`, { idempotencyKey: randomUUID() });
+  await expect(page.getByText('Declined')).toBeVisible();
+  await capture('request-declined');
 });

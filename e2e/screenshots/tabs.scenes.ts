@@ -123,6 +123,14 @@ test('detail', async ({ page, capture }) => {
   await expect(page.getByText('Tab name')).toBeVisible();
   await capture('members');
 
+  await pressButton(page, /^Add people/);
+  await expect(page.getByRole('button', { name: /New contact/ })).toBeVisible();
+  await capture('add-members');
+
+  await page.goto(`/tabs/${rio.id}/entries/${dinner.id}/edit`);
+  await expect(page.getByRole('textbox', { name: 'Description' })).toBeVisible();
+  await capture('form-edit');
+
   await page.goto(`/tabs/${rio.id}/entries/${dinner.id}`);
   await expect(page.getByText('In USD')).toBeVisible();
   await capture('expense');
