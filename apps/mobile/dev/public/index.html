@@ -11,8 +11,12 @@
       #root {
         height: 100%;
       }
-      body {
+      html {
         overflow: hidden;
+      }
+      /* Unlike `hidden`, `clip` does not scroll to a field that is focused while its sheet opens. */
+      body {
+        overflow: clip;
         background: #1b1e19;
       }
       /* A phone's width, with the transform making it the containing block of sheets. */
