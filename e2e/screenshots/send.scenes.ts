@@ -55,7 +55,6 @@ test('contact picker states', async ({ page, capture }) => {
   await expect(page.getByText('New contact')).toBeVisible();
   await capture('picker-loading');
 
-  await page.unrouteAll();
   await failRequests(page, '/contacts');
   await page.reload();
   await expect(page.getByRole('button', { name: 'Retry' })).toBeVisible();

@@ -6,7 +6,7 @@ export const api = {
   unreachable: 'We can’t reach Dito',
   nextPageFailed: 'We couldn’t load more.',
   refreshFailed: 'We couldn’t refresh this',
-  asOf: 'Showing figures as of {{time}}',
+  asOf: 'Up to date as of {{time}}',
   notCached: 'This will load as soon as you’re connected again.',
   notFoundTitle: 'This isn’t available',
   notFoundMessage: 'It may have been removed, or it belongs to another account.',
