@@ -90,7 +90,7 @@ test('a settlement request paid from Home settles the tab', async ({ page }) => 
   await signIn(page, alex);
 
   await page.getByRole('button', { name: /Sam Taylor.*Rio/ }).click();
-  await page.getByRole('button', { name: 'Pay · $45.00' }).click();
+  await page.getByRole('button', { name: 'Pay $45.00' }).click();
   await confirmReview(page);
   await page.getByRole('button', { name: 'Done' }).click();
   await page.getByRole('tab', { name: 'Tabs' }).click();

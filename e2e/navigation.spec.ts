@@ -44,9 +44,8 @@ test('each item of the action menu opens its screen', async ({ page }) => {
 
 test.describe('a link in an assistant answer', () => {
   const links = [
-    { question: 'what’s my euro balance?', link: /^Open euro/i, content: 'Euro balance' },
+    { question: 'what’s my euro balance?', link: /^Open euro/i, content: 'EUR balance' },
     { question: 'what did I send Alex?', link: /Dinner/, content: 'Send again' },
-    { question: 'what did I send Alex?', link: 'Open Activity', content: 'Type: Sent' },
     { question: 'who owes what?', link: /Alex/, content: 'Alex Silva asked you to pay' },
     { question: 'what’s 200 dollars in yen?', link: 'Open Exchange', content: 'JPY' },
     { question: 'what’s the savings rate?', link: 'Open Savings', content: 'Earn every day' },
@@ -65,6 +64,16 @@ test.describe('a link in an assistant answer', () => {
       await expect(getVisibleText(page, content)).toBeVisible();
     });
   }
+
+  test('opens Activity with the filters of the question', async ({ page }) => {
+    await signIn(page, await createUserWithHistory(), '/assistant');
+    const reply = await askAssistant(page, 'what did I send Alex?');
+
+    await reply.getByRole('button', { name: 'Open Activity' }).click();
+
+    await expect(page.getByRole('searchbox')).toHaveValue('Alex Silva');
+    await expect(page.getByRole('button', { name: 'Type: Sent' })).toBeVisible();
+  });
 });
 
 test('each notification in the inbox opens its subject', async ({ page }) => {

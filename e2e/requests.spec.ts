@@ -19,7 +19,7 @@ test('a request arrives live and is paid from another currency', async ({ page, 
     .getByRole('button', { name: /Sam Taylor.*Taxi/ })
     .first()
     .click();
-  await secondPage.getByRole('button', { name: 'Pay · $20.00' }).click();
+  await secondPage.getByRole('button', { name: 'Pay $20.00' }).click();
   await confirmReview(secondPage);
 
   await expect(secondPage.getByTestId('result-success')).toBeVisible();

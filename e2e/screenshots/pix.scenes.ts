@@ -146,8 +146,7 @@ test('receipts', async ({ page, capture }) => {
   const refundedId = await payPixCode(sam, PIX_PAYLOADS['partial-refund']);
   await runPixPolls(sam);
   await signIn(page, sam, `/pix/receipt/${refundedId}`);
-  await page.getByText('They get').scrollIntoViewIfNeeded();
-  await capture('receipt-refunded');
+  await capture('receipt-refunded', page.getByText('They get'));
 
   await page.getByRole('button', { name: 'Add a note' }).click();
   await capture('receipt-note');

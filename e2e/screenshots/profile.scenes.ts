@@ -19,8 +19,7 @@ test('profile', async ({ page, capture }) => {
   await page.getByRole('button', { name: /Appearance/ }).click();
   await capture('appearance');
   await page.getByRole('radio', { name: 'Match your phone' }).click();
-  await page.getByRole('button', { name: 'Sign out' }).hover();
-  await capture('profile-end');
+  await capture('profile-end', page.getByRole('button', { name: 'Sign out' }));
 
   await page.getByRole('button', { name: 'Name and handle' }).click();
   await page.getByRole('textbox', { name: 'Handle' }).fill('support');

@@ -86,8 +86,7 @@ test('saver', async ({ page, capture }) => {
   await expect(page.getByTestId('savings-chart')).toBeVisible();
   await capture('savings');
 
-  await page.getByText('Read the savings terms').scrollIntoViewIfNeeded();
-  await capture('savings-activity');
+  await capture('savings-activity', page.getByText('Read the savings terms'));
 
   await page.getByText('Savings balance').scrollIntoViewIfNeeded();
   await goOffline(page);

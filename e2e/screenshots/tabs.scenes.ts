@@ -112,12 +112,10 @@ test('detail', async ({ page, capture }) => {
   await expect(page.getByText('Apartment in Ipanema')).toBeAttached();
   await capture('detail');
 
-  await page.getByText('Apartment in Ipanema').scrollIntoViewIfNeeded();
-  await capture('detail-expenses');
+  await capture('detail-expenses', page.getByText('Apartment in Ipanema'));
 
   await page.getByRole('radio', { name: 'History' }).click();
-  await page.getByText('You added “Taxi”').scrollIntoViewIfNeeded();
-  await capture('detail-history');
+  await capture('detail-history', page.getByText('You added “Taxi”'));
 
   await pressButton(page, 'People and settings');
   await expect(page.getByText('Tab name')).toBeVisible();
@@ -135,8 +133,7 @@ test('detail', async ({ page, capture }) => {
   await expect(page.getByText('In USD')).toBeVisible();
   await capture('expense');
 
-  await page.getByText('You added “Dinner”').scrollIntoViewIfNeeded();
-  await capture('expense-history');
+  await capture('expense-history', page.getByText('You added “Dinner”'));
 
   await pressButton(page, 'Dispute my share');
   await capture('expense-dispute');
@@ -158,17 +155,17 @@ test('expense form', async ({ page, capture }) => {
   await page.getByRole('textbox', { name: 'Description' }).fill('Dinner');
   await page.getByRole('checkbox', { name: /Jordan/ }).click();
   await expect(page.getByText('$33.34')).toBeVisible();
-  await capture('form-equal');
+  await capture('form-equal', page.getByText('Alex Silva').last());
 
   await page.getByRole('radio', { name: 'Shares' }).click();
   await pressButton(page, 'More shares for Alex Silva');
   await expect(page.getByText('$50.00')).toBeVisible();
-  await capture('form-shares');
+  await capture('form-shares', page.getByText('Alex Silva').last());
 
   await page.getByRole('radio', { name: 'Amounts' }).click();
   await page.getByRole('textbox', { name: 'Amount for Alex Silva' }).fill('62.50');
   await expect(page.getByText('$37.50 left to assign')).toBeVisible();
-  await capture('form-exact');
+  await capture('form-exact', page.getByText('Alex Silva').last());
 });
 
 test('settle up', async ({ page, capture }) => {

@@ -1,4 +1,4 @@
-import type { Page, TestInfo } from '@playwright/test';
+import type { Locator, Page, TestInfo } from '@playwright/test';
 import path from 'node:path';
 
 import { ROOT_DIRECTORY } from '../../scripts/environment';
@@ -34,11 +34,11 @@ const VARIANTS = [
   LARGE_TEXT_VARIANT,
 ].filter(({ name }) => process.env.VARIANTS?.split(',').includes(name) ?? true);
 
+/** `subject` is scrolled into view at each size. */
+export type Capture = (name: string, subject?: Locator) => Promise<void>;
+
 /** Returns a function that saves the current screen in each theme, width and text size. */
-export async function createCapture(
-  page: Page,
-  testInfo: TestInfo,
-): Promise<(name: string) => Promise<void>> {
+export async function createCapture(page: Page, testInfo: TestInfo): Promise<Capture> {
   const feature = path.basename(testInfo.file, '.scenes.ts');
   const devTools = await page.context().newCDPSession(page);
 
@@ -56,9 +56,10 @@ export async function createCapture(
 
   await applyVariant(VARIANTS[0]);
 
-  return async (name) => {
+  return async (name, subject) => {
     for (const variant of VARIANTS) {
       await applyVariant(variant);
+      await subject?.evaluate((element) => element.scrollIntoView({ block: 'center' }));
       await page.waitForTimeout(SETTLE_TIME_MS);
       const imagePath = path.join(OUTPUT_DIRECTORY, feature, variant.name, `${name}.png`);
       await page.screenshot({ path: imagePath });

@@ -1,6 +1,6 @@
 import { test as base, expect, type BrowserContext, type Page } from '@playwright/test';
 
-import { createCapture } from './capture';
+import { createCapture, type Capture } from './capture';
 
 // Chromium logs every refused or dropped request, and tests cause those on purpose.
 const NETWORK_LOG = /^(Failed to load resource|WebSocket connection to)/;
@@ -11,7 +11,7 @@ interface Fixtures {
   /** Another user's phone, with its own storage. */
   secondPage: Page;
   /** Saves the current screen of `page` for the contact sheets. */
-  capture: (name: string) => Promise<void>;
+  capture: Capture;
 }
 
 export const test = base.extend<Fixtures>({

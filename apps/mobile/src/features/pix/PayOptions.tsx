@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import { View } from 'react-native';
 
-import { useTranslation } from '@/i18n';
+import { getCurrencyName, useTranslation } from '@/i18n';
 import { useCameraPermission } from '@/services';
 import { useMoneyLock } from '@/session';
 import {
@@ -31,7 +31,7 @@ export function PayOptions({ usdBalanceMinor }: { usdBalanceMinor: number }) {
       <Group>
         <ListRow
           label={t('pix.balance')}
-          title={t('pix.balanceName')}
+          title={getCurrencyName('USD')}
           leading={<CurrencyFlag currency="USD" />}
           trailing={<Amount amountMinor={usdBalanceMinor} currency="USD" />}
           onPress={() => router.push('/currency/USD')}

@@ -51,7 +51,6 @@ export const pix = {
   },
   exchangeToUsd: 'Exchange to USD',
   balance: 'Pay from',
-  balanceName: 'US dollars',
   recentPayees: 'Recent payees',
   noRecentPayees: 'People and shops you pay will appear here.',
   scan: {

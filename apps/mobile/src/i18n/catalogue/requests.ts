@@ -11,7 +11,7 @@ export const requests = {
   date: 'Date',
   status: { open: 'Waiting', paid: 'Paid', declined: 'Declined', cancelled: 'Cancelled' },
   openTab: 'View the tab',
-  pay: 'Pay · {{amount}}',
+  pay: 'Pay {{amount}}',
   payTitle: 'Pay request',
   paidTitle: 'Paid',
   remind: 'Send a reminder',
