@@ -116,6 +116,11 @@ def _create_activity_link(question: Question, wallet: Wallet) -> Link:
     filters = _build_activity_filters(question)
     if question.person and question.person.get_resolved_id():
         filters["search"] = f"{wallet.get_name(question.person)} {filters['search']}".strip()
+        # Only a contact's payments have one type: other spending also includes Pix.
+        if question.direction == "outgoing":
+            filters["type"] = TransactionType.SEND
+    if question.direction == "incoming":
+        filters["type"] = TransactionType.RECEIVE
     query = urlencode(
         {convert_to_camel_case(key): value for key, value in filters.items() if value}
     )
