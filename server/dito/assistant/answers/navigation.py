@@ -34,7 +34,7 @@ def answer_navigation(*, user: User, navigation: Navigation) -> Reply:
         )
         ids = [item.id for item in requests if other_id in (item.payer_id, item.requester_id)]
         if len(ids) == 1:
-            text = "I haven't changed that request. Open it to pay, decline or cancel it."
+            text = "I haven’t changed that request. Open it to pay, decline or cancel it."
             return replace(reply, text=text, link=Link("Open the request", f"/requests/{ids[0]}"))
     return reply
 

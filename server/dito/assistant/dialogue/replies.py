@@ -7,7 +7,7 @@ from dito.assistant.language.intents import Action
 from dito.assistant.language.topics import Topic
 
 CAPABILITIES = (
-    "I can send, request, split and exchange money, set up repeating transfers, pay by Pix, "
+    "I can send, request, split and exchange money, set up recurring transfers, pay by Pix, "
     "move savings, and answer questions about your balances and activity."
 )
 EXAMPLE_OPTIONS = (
@@ -65,7 +65,7 @@ SCREENS = {
     Screen.CONTACTS: ("Here are your contacts.", "Open Contacts", "/contacts"),
     Screen.TABS: ("You can start and manage tabs in Tabs.", "Open Tabs", "/tabs"),
     Screen.RECURRING: (
-        "I haven't stopped or changed anything. You can pause or delete a repeating transfer here.",
+        "I haven’t stopped or changed anything. You can pause or delete a recurring transfer here.",
         "Open Recurring",
         "/recurring",
     ),
@@ -89,7 +89,7 @@ ACTION_DESCRIPTIONS = {
     Action.SPLIT: "split {amount}",
     Action.SETTLE: "settle up",
     Action.EXCHANGE: "exchange {amount}",
-    Action.RECURRING: "start a repeating transfer of {amount} to {names}",
+    Action.RECURRING: "start a recurring transfer of {amount} to {names}",
     Action.PIX: "make a Pix payment",
     Action.SAVINGS_IN: "move {amount} into savings",
     Action.SAVINGS_OUT: "take {amount} out of savings",

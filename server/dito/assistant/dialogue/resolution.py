@@ -88,7 +88,7 @@ def _resolve_send(action: Action, slots: Slots, wallet: Wallet) -> Instruction:
         if slots.source_currency and slots.source_currency.code != currency:
             raise ClarificationNeededError(
                 SlotName.SOURCE_CURRENCY,
-                "A repeating transfer is paid in the currency that arrives. "
+                "A recurring transfer is paid in the currency that arrives. "
                 f"Pay it from your {format_currency_name(currency)}?",
                 options=create_currency_options([currency]),
             )
