@@ -106,7 +106,7 @@ test('a pay link', async ({ page, capture }) => {
   await capture('currency-picker');
 
   await page.goto('/pay/nobody');
-  await expect(page.getByText('This isn’t available')).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Choose a contact' })).toBeVisible();
   await capture('pay-link-unknown');
 });
 

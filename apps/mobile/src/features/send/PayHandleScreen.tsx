@@ -1,12 +1,15 @@
-import { useLocalSearchParams } from 'expo-router';
+import { router, useLocalSearchParams } from 'expo-router';
 
-import { getErrorMessage, QueryGate, type Money } from '@/api';
+import { getErrorMessage, QueryGate, toApiError, type Money } from '@/api';
 import { BalancesGate } from '@/features/balances';
 import { useCreateContact, useHandleOwner } from '@/features/contacts';
 import { useTranslation } from '@/i18n';
+import { EmptyView, Screen } from '@/ui';
 
 import { SendForm } from './SendForm';
 import { useSendReview, type Send } from './useSendReview';
+
+const UNPAYABLE_CODES = ['handle_not_found', 'contact_is_self'];
 
 /** Send, opened from a user's link or QR code. They become a contact only on Review. */
 export function PayHandleScreen() {
@@ -35,6 +38,19 @@ function HandleSendForm({ handle, balances }: { handle: string; balances: Money[
     );
   }
 
+  if (query.error && UNPAYABLE_CODES.includes(toApiError(query.error).code)) {
+    return (
+      <Screen title={t('send.title')}>
+        <EmptyView
+          icon="person-outline"
+          tone="neutral"
+          title={t('send.unpayableLink')}
+          message={getErrorMessage(query.error)}
+          action={{ label: t('send.chooseContact'), onPress: () => router.replace('/send') }}
+        />
+      </Screen>
+    );
+  }
   return (
     <QueryGate title={t('send.title')} query={query}>
       {(owner) => (

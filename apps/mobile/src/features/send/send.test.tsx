@@ -124,4 +124,12 @@ describe('a pay link', () => {
 
     expect(await screen.findByText('Nobody has it.')).toBeOnTheScreen();
   });
+
+  it('leads from the user’s own link to their contacts', async () => {
+    await renderPayLink({ 'POST /contacts/lookup': refuse('contact_is_self', 'That’s you.') });
+
+    await pressButton('Choose a contact');
+
+    expect(screen).toHavePathname('/send');
+  });
 });
