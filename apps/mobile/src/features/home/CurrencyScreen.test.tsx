@@ -1,4 +1,4 @@
-import { buildHome, pressButton, renderScreen, screen } from '@dev/testing';
+import { buildHome, pressButton, renderScreen, screen, SERVER_ERROR } from '@dev/testing';
 
 import { CurrencyScreen } from './CurrencyScreen';
 
@@ -28,6 +28,19 @@ it('exchanges into a currency that has no balance', async () => {
   await pressButton('Exchange');
 
   expect(screen).toHavePathnameWithParams('/exchange?to=JPY');
+});
+
+it('loads the balance on Retry after a failure', async () => {
+  const { backend } = await renderScreen(<CurrencyScreen />, {
+    params: { code: 'EUR' },
+    handlers: { 'GET /home': SERVER_ERROR, 'GET /transactions': SERVER_ERROR },
+  });
+  await screen.findByRole('button', { name: 'Retry' }, { timeout: 10_000 });
+  backend.setHandlers({ 'GET /home': buildHome() });
+
+  await pressButton('Retry');
+
+  expect(await screen.findByText('€45.00')).toBeOnTheScreen();
 });
 
 it('treats an unknown currency as a missing page', async () => {

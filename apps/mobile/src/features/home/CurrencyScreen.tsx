@@ -1,6 +1,7 @@
 import { useLocalSearchParams } from 'expo-router';
 import { StyleSheet, View } from 'react-native';
 
+import { QueryState } from '@/api';
 import { StatementButton, TransactionList, useTransactions } from '@/features/activity';
 import { getBalanceMinor } from '@/features/balances';
 import { getCurrencyName, isCurrencyCode, useTranslation, type CurrencyCode } from '@/i18n';
@@ -40,7 +41,15 @@ function CurrencyBalance({ currency }: { currency: CurrencyCode }) {
     { key: 'exchange', icon: 'swap-horizontal', href: `/exchange?${exchangeSide}=${currency}` },
     { key: 'withdraw', icon: 'card-outline', href: `/withdraw?currency=${currency}` },
   ] as const;
+  const refetch = () => Promise.all([homeQuery.refetch(), transactionsQuery.refetch()]);
 
+  if (homeQuery.isLoadingError) {
+    return (
+      <Screen title={getCurrencyName(currency)}>
+        <QueryState query={{ ...homeQuery, refetch }} />
+      </Screen>
+    );
+  }
   return (
     <Screen
       title={getCurrencyName(currency)}
@@ -55,7 +64,7 @@ function CurrencyBalance({ currency }: { currency: CurrencyCode }) {
       <TransactionList
         query={transactionsQuery}
         listCurrency={currency}
-        onRefresh={() => Promise.all([homeQuery.refetch(), transactionsQuery.refetch()])}
+        onRefresh={refetch}
         header={
           <>
             <View style={styles.summary}>
