@@ -26,6 +26,7 @@ export function CurrencyPicker({
     return {
       value: currency,
       title: currency,
+      narrowTitle: true,
       subtitle: getCurrencyName(currency),
       leading: <CurrencyFlag currency={currency} />,
       trailing: balance && (

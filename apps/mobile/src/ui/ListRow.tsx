@@ -24,6 +24,8 @@ export type ListRowProps = {
   disabled?: boolean;
   /** A shorter row, for a menu in a short window. */
   compact?: boolean;
+  /** Lets the title narrow further before `trailing` moves below it. */
+  narrowTitle?: boolean;
   onPress?: () => void;
   onLongPress?: () => void;
   /** Defaults to the row's content, read in order. */
@@ -43,6 +45,7 @@ export function ListRow({
   selected,
   disabled = false,
   compact = false,
+  narrowTitle = false,
   onPress,
   onLongPress,
   showChevron = onPress !== undefined && !trailing && selected === undefined,
@@ -56,7 +59,7 @@ export function ListRow({
     <>
       {leading}
       <View style={styles.body}>
-        <View style={[styles.texts, isLargeText && styles.fullWidth]}>
+        <View style={[styles.texts, narrowTitle && styles.narrow, isLargeText && styles.fullWidth]}>
           {!!label && (
             <Text variant="footnote" color="textSecondary">
               {label}
@@ -124,6 +127,7 @@ const styles = StyleSheet.create({
     rowGap: 2,
   },
   texts: { flexGrow: 1, flexShrink: 1, flexBasis: 92, gap: 1 },
+  narrow: { flexBasis: 68 },
   fullWidth: { flexBasis: '100%' },
   trailing: { maxWidth: '100%', marginLeft: 'auto', alignItems: 'flex-end', gap: 1 },
   stackedTrailing: { marginLeft: 0, alignItems: 'flex-start' },

@@ -7,7 +7,7 @@ import { Sheet, type SheetProps } from './Sheet';
 
 export type Option<Value> = Pick<
   ListRowProps,
-  'title' | 'subtitle' | 'leading' | 'trailing' | 'titleColor' | 'disabled'
+  'title' | 'narrowTitle' | 'subtitle' | 'leading' | 'trailing' | 'titleColor' | 'disabled'
 > & { value: Value };
 
 export type OptionSheetProps<Value> = Pick<SheetProps, 'visible' | 'onClose' | 'title'> & {

@@ -38,7 +38,7 @@ function renderRequest(overrides = {}) {
 it('pays a request with the quote that Review showed', async () => {
   const { backend } = await renderRequest({ currency: 'BRL' });
 
-  await pressButton(/^Pay \S+\d$/);
+  await pressButton(/^Pay (?!from)/);
   await confirmReview();
 
   expect(backend.getRequests('POST /requests/:id/pay')[0].body.quoteId).toBe('q-1');

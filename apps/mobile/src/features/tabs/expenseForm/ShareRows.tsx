@@ -86,6 +86,7 @@ export function WeightedShareRow({ name, label, share, previewText, onChange }: 
   return (
     <ListRow
       title={label}
+      narrowTitle
       titleColor={weight > 0 ? 'textPrimary' : 'textMuted'}
       subtitle={previewText}
       leading={<Avatar name={name} />}
@@ -133,6 +134,7 @@ export function ExactShareRow({
   return (
     <ListRow
       title={label}
+      narrowTitle
       subtitle={isValid ? previewText : t('tabs.form.invalidAmount')}
       subtitleColor={isValid ? undefined : 'negative'}
       leading={<Avatar name={name} />}
