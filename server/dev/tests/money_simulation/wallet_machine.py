@@ -18,7 +18,7 @@ from dev.tests.money_simulation.tab_rules import TabRules
 from dito.account_closure.tasks import retry_open_deletion_requests
 from dito.fx.models import ExchangeRate
 from dito.payments.tasks import poll_pending_payments
-from dito.pix.tasks import queue_refund_polls
+from dito.pix.tasks import enqueue_refund_polls
 from dito.recurring.tasks import enqueue_due_schedules
 from dito.savings.models import SavingsRate
 from dito.savings.tasks import enqueue_accruals
@@ -26,7 +26,7 @@ from dito.savings.tasks import enqueue_accruals
 PERIODIC_TASKS = [
     enqueue_accruals,
     poll_pending_payments,
-    queue_refund_polls,
+    enqueue_refund_polls,
     enqueue_due_schedules,
     retry_open_deletion_requests,
 ]
