@@ -146,7 +146,7 @@ test('receipts', async ({ page, capture }) => {
   const refundedId = await payPixCode(sam, PIX_PAYLOADS['partial-refund']);
   await runPixPolls(sam);
   await signIn(page, sam, `/pix/receipt/${refundedId}`);
-  await capture('receipt-refunded', page.getByText('They get'));
+  await capture('receipt-refunded', page.getByText('R$12.50 refunded', { exact: true }));
 
   await page.getByRole('button', { name: 'Add a note' }).click();
   await capture('receipt-note');

@@ -126,7 +126,7 @@ const styles = StyleSheet.create({
     columnGap: spacing.sm,
     rowGap: 2,
   },
-  texts: { flexGrow: 1, flexShrink: 1, flexBasis: 92, gap: 1 },
+  texts: { flexGrow: 1, flexShrink: 1, flexBasis: 88, gap: 1 },
   narrow: { flexBasis: 68 },
   fullWidth: { flexBasis: '100%' },
   trailing: { maxWidth: '100%', marginLeft: 'auto', alignItems: 'flex-end', gap: 1 },
