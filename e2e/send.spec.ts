@@ -33,7 +33,7 @@ test('a cross-border send delivers the currency that Review showed', async ({ pa
 
   await page.getByRole('button', { name: 'Review' }).click();
   await expect(page.getByTestId('review-sheet')).toContainText(
-    /1 USD = 5\.4 BRL.*\$0\.40.*\$50\.40/,
+    /1 USD = 5\.40 BRL.*\$0\.40.*\$50\.40/,
   );
   await confirmReview(page);
 
