@@ -90,7 +90,7 @@ test('creation', async ({ page, capture }) => {
 
   await page.getByRole('textbox', { name: 'Amount' }).fill('850');
   await page.getByRole('button', { name: 'Review' }).click();
-  await expect(page.getByText('First transfer')).toBeVisible();
+  await expect(page.getByText('First transfer', { exact: true })).toBeVisible();
   await capture('review');
 
   await confirmReview(page);
