@@ -1,7 +1,6 @@
 """Tokenize a message, expand contractions, correct misspellings and convert number words."""
 
 import re
-import unicodedata
 from collections.abc import Container, Iterator
 from dataclasses import replace
 from functools import lru_cache
@@ -13,6 +12,7 @@ from rapidfuzz.distance import OSA
 from dito.assistant.language.entities import Note, PixTarget
 from dito.assistant.language.utterance import Entity, Token, Utterance
 from dito.assistant.language.vocabulary import COMMON_WORDS
+from dito.core.text import normalize_search_text
 
 TOKEN_PATTERN = re.compile(
     r"""
@@ -119,8 +119,7 @@ def count_tokens(source: str) -> int:
 
 
 def _fold_text(text: str) -> str:
-    decomposed = unicodedata.normalize("NFKD", text.casefold().replace("’", "'"))
-    return "".join(character for character in decomposed if not unicodedata.combining(character))
+    return normalize_search_text(text.replace("’", "'"))
 
 
 def _tokenize_text(source: str) -> Iterator[Token]:
